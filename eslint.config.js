@@ -1,0 +1,51 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// Imports only go down this list.
+const LAYERS = ['app', 'components', 'hooks', 'store', 'device', 'lib', 'constants'];
+const SOURCE = LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`);
+
+const PARENT_IMPORT = { group: ['../*'], message: 'Import other folders through "@/".' };
+const FRAMEWORK_IMPORT = {
+  group: ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*/*'],
+  message: 'This layer is plain TypeScript.',
+};
+
+const layerRules = LAYERS.map((layer, depth) => {
+  const upward = LAYERS.slice(0, depth).map((upper) => ({
+    group: [`@/${upper}/*`],
+    message: `${layer}/ may not import from ${upper}/.`,
+    allowTypeImports: layer === 'constants' && upper === 'lib',
+  }));
+  const isPure = ['store', 'lib', 'constants'].includes(layer);
+  const patterns = [PARENT_IMPORT, ...upward, ...(isPure ? [FRAMEWORK_IMPORT] : [])];
+  return {
+    files: [`${layer}/**/*.{ts,tsx}`],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  };
+});
+
+const MISSING_IN_HERMES = [
+  "MemberExpression[property.name='toSorted']",
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'Hermes does not have this.' }));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.cache', '.expo', 'android', 'ios'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: [...SOURCE, 'scripts/**/*.ts', 'plugins/**/*.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  { files: SOURCE, rules: { 'no-restricted-syntax': ['error', ...MISSING_IN_HERMES] } },
+  ...layerRules,
+]);

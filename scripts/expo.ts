@@ -1,0 +1,9 @@
+// Runs the Expo CLI offline and without telemetry, the same way in every shell.
+import { spawnSync } from 'node:child_process';
+
+const { status } = spawnSync(
+  process.execPath,
+  [require.resolve('expo/bin/cli'), ...process.argv.slice(2)],
+  { stdio: 'inherit', env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env } },
+);
+process.exit(status ?? 1);
