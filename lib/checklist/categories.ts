@@ -1,0 +1,61 @@
+// The seeded categories, and the rules for adding and renaming one.
+import * as z from 'zod/mini';
+import { WORDINGS } from '@/constants/wording';
+import { groupBy } from '@/lib/collections';
+import { type Language, SEEDED_CATEGORY_IDS } from '@/lib/model/choices';
+import { type Category, categorySchema, type FieldProblem } from '@/lib/model/records';
+
+export const FALLBACK_CATEGORY_ID = 'other';
+
+export function withCategory(
+  categories: readonly Category[],
+  id: string,
+  name: string,
+): Category[] {
+  if (categories.some((category) => category.id === id)) {
+    return categories.map((category) => (category.id === id ? { ...category, name } : category));
+  }
+  const last = categories.reduce((most, { sortOrder }) => Math.max(most, sortOrder), -1);
+  return [...categories, { id, name, sortOrder: last + 1 }];
+}
+
+/** Setup files papers under the seeded ids, so every checklist has all of them. */
+export function withSeededCategories(
+  categories: readonly Category[],
+  language: Language,
+): readonly Category[] {
+  return SEEDED_CATEGORY_IDS.filter(
+    (id) => !categories.some((category) => category.id === id),
+  ).reduce(
+    (all, id) => withCategory(all, id, WORDINGS[language].categories.seeded[id]),
+    categories,
+  );
+}
+
+const comparable = (name: string): string => name.normalize('NFKC').toLowerCase();
+
+/** For the name of a new category, or of the one with `ownId`. */
+export function categoryFormSchema(
+  categories: readonly Category[],
+  ownId?: string,
+): z.ZodMiniType<{ name: string }, { name: string }> {
+  const taken = new Set(
+    categories.filter(({ id }) => id !== ownId).map(({ name }) => comparable(name)),
+  );
+  const isFree = z.refine<string>(
+    (name) => !taken.has(comparable(name)),
+    'duplicate' satisfies FieldProblem,
+  );
+  return z.object({ name: categorySchema.shape.name.check(isFree) });
+}
+
+/** In category order, without empty groups. */
+export function groupByCategory<T extends { categoryId: string }>(
+  members: readonly T[],
+  categories: readonly Category[],
+): { category: Category; members: T[] }[] {
+  const groups = groupBy(members, (member) => member.categoryId);
+  return categories
+    .map((category) => ({ category, members: groups.get(category.id) ?? [] }))
+    .filter((group) => group.members.length > 0);
+}

@@ -1,0 +1,27 @@
+// Different words for the same thing. Merely related words do not belong here.
+export interface SynonymGroup {
+  words: readonly string[];
+  /** How its kanji words are typed. */
+  readings?: readonly string[];
+}
+
+export const SYNONYMS: readonly SynonymGroup[] = [
+  { words: ['健診', '健康診断'], readings: ['けんしん', 'けんこうしんだん'] },
+  { words: ['写し', 'コピー'], readings: ['うつし'] },
+  { words: ['マイナンバー', '個人番号'], readings: ['こじんばんごう'] },
+  { words: ['ハンコ', '判子', '印鑑'], readings: ['いんかん'] },
+  { words: ['再交付', '再発行'], readings: ['さいこうふ', 'さいはっこう'] },
+  { words: ['予防接種', 'ワクチン接種'], readings: ['よぼうせっしゅ', 'わくちんせっしゅ'] },
+  { words: ['育休', '育児休業'], readings: ['いくきゅう', 'いくじきゅうぎょう'] },
+  { words: ['時短', '短時間'], readings: ['じたん', 'たんじかん'] },
+  { words: ['保育園', '保育所'], readings: ['ほいくえん', 'ほいくしょ', 'ほいくじょ'] },
+  { words: ['国保', '国民健康保険'], readings: ['こくほ', 'こくみんけんこうほけん'] },
+  { words: ['ケアマネ', 'ケアマネジャー', '介護支援専門員'] },
+  { words: ['書換え', '書き換え'], readings: ['かきかえ'] },
+  { words: ['麻疹', 'はしか'], readings: ['ましん'] },
+  { words: ['水痘', '水ぼうそう'], readings: ['すいとう', 'みずぼうそう'] },
+  { words: ['ムンプス', 'おたふく'] },
+  { words: ['レントゲン', 'X線'] },
+  { words: ['license', 'licence'] },
+  { words: ['resume', 'résumé'] },
+];

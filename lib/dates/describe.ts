@@ -1,0 +1,34 @@
+// Days as people read them. Hermes' Intl differs by OS, so the wording spells them itself.
+import type { Wording } from '@/constants/wording';
+import type { Item } from '@/lib/model/records';
+import { type Day, daysUntil, noonOf } from './day';
+import { eraOf, yearOffset } from './eras';
+
+/** With its weekday. Given `today`, the current year is left out. */
+export function describeDay(day: Day, wording: Wording, today?: Day): string {
+  const date = noonOf(day);
+  const isThisYear = today?.slice(0, 4) === day.slice(0, 4);
+  return wording.dates.day({
+    year: isThisYear ? null : date.getFullYear(),
+    month: date.getMonth() + 1,
+    date: date.getDate(),
+    weekday: date.getDay(),
+  });
+}
+
+export function describeEraYear(day: Day, wording: Wording): string | null {
+  const era = eraOf(day);
+  if (!era) return null;
+  return wording.dates.eraYear(era.name, Number(day.slice(0, 4)) - yearOffset(era));
+}
+
+/** An item's date and, until it is done, the days left. */
+export function describeDue(
+  { dueDate, state }: Pick<Item, 'dueDate' | 'state'>,
+  wording: Wording,
+  today: Day,
+): string {
+  if (dueDate === null) return wording.dates.none;
+  const day = describeDay(dueDate, wording, today);
+  return state === 'done' ? day : `${day} · ${wording.dates.remaining(daysUntil(dueDate, today))}`;
+}

@@ -1,0 +1,41 @@
+// The fixed choices of the data model. These exact values are stored and backed up.
+export const GOALS = ['jobChange', 'returnToWork', 'certRenewal', 'licenseProcedure'] as const;
+export const STATUSES = ['employed', 'onLeave', 'notWorking', 'student'] as const;
+export const WORKPLACES = ['hospital', 'clinic', 'careFacility', 'homeVisit', 'other'] as const;
+export const CERTIFICATIONS = ['RN', 'LPN', 'PHN', 'midwife', 'specialist'] as const;
+export const ITEM_STATES = ['todo', 'inProgress', 'done'] as const;
+export const SEEDED_CATEGORY_IDS = [
+  'identity',
+  'license',
+  'employment',
+  'health',
+  'application',
+  'other',
+] as const;
+
+/** Circumstances that the five answers cannot tell, in the order that setup shows them. */
+export const EXTRAS = [
+  'firstLicense',
+  'nameChange',
+  'lostLicense',
+  'childcare',
+  'sickLeave',
+  'advancedMidwife',
+  'otherCredential',
+  'gap',
+  'benefit',
+  'dependants',
+  'moving',
+  'scholarship',
+] as const;
+
+export type Goal = (typeof GOALS)[number];
+export type Status = (typeof STATUSES)[number];
+export type Workplace = (typeof WORKPLACES)[number];
+export type Certification = (typeof CERTIFICATIONS)[number];
+export type ItemState = (typeof ITEM_STATES)[number];
+export type SeededCategoryId = (typeof SEEDED_CATEGORY_IDS)[number];
+export type Extra = (typeof EXTRAS)[number];
+
+export type Language = 'ja' | 'en';
+export type Bilingual = Record<Language, string>;

@@ -1,0 +1,95 @@
+// One schema for each record. The forms, the load and the restore all check against these.
+import * as z from 'zod/mini';
+import { isDay } from '@/lib/dates/day';
+import { CERTIFICATIONS, GOALS, ITEM_STATES, STATUSES, WORKPLACES } from './choices';
+
+export const MAX_LENGTH = { title: 80, licenseNumber: 30, notes: 1000, categoryName: 80 } as const;
+
+/** Why a typed value is refused. Schemas use these as their messages, and the wording has each. */
+export type FieldProblem =
+  'required' | 'tooLong' | 'notADate' | 'pastDate' | 'duplicate' | 'noProcedure';
+
+const because = (problem: FieldProblem): { error: FieldProblem } => ({ error: problem });
+
+/** 𠮷 is one character to the person who types it, though two to `length`. */
+export const countCharacters = (text: string): number => Array.from(text).length;
+
+const atMost = (limit: number): z.core.$ZodCheck<string> =>
+  z.refine<string>(
+    (text) => text.length <= limit || countCharacters(text) <= limit,
+    because('tooLong'),
+  );
+
+const name = (limit: number): z.ZodMiniString<string> =>
+  z.string().check(z.trim(), z.minLength(1, because('required')), atMost(limit));
+
+const id = z.string().check(z.minLength(1), z.maxLength(100));
+const day = z.string().check(z.refine(isDay, because('notADate')));
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+// Both bounds keep `target − offset` a four-digit year, and so a readable due date.
+const targetDay = day.check(
+  z.refine((value) => value >= '1900' && value < '3000', because('notADate')),
+);
+const offsetDays = z.int().check(z.gte(-36_500), z.lte(36_500));
+
+export const profileSchema = z.object({
+  goal: z.enum(GOALS, because('required')),
+  employmentStatus: z.enum(STATUSES, because('required')),
+  workplaceType: z.enum(WORKPLACES, because('required')),
+  certifications: z.array(z.enum(CERTIFICATIONS)),
+  targetDate: targetDay,
+  extras: z.optional(z.array(z.string())),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const categorySchema = z.object({
+  id,
+  name: name(MAX_LENGTH.categoryName),
+  sortOrder: z.int(),
+});
+
+export const itemSchema = z.object({
+  id,
+  categoryId: id,
+  title: name(MAX_LENGTH.title),
+  state: z.enum(ITEM_STATES),
+  dueDate: z.nullable(day),
+  offsetDays: z.nullable(offsetDays),
+  licenseNumber: z.nullable(z.string().check(z.trim(), atMost(MAX_LENGTH.licenseNumber))),
+  notes: z.string().check(atMost(MAX_LENGTH.notes)),
+  photoIds: z.array(id),
+  origin: z.enum(['template', 'user']),
+  templateKey: z.nullable(id),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const photoSchema = z.object({
+  id,
+  itemId: id,
+  /** A name inside the private photo folder, whose own path changes when iOS updates the app. */
+  filePath: z.string(),
+  width: z.int(),
+  height: z.int(),
+  createdAt: timestampSchema,
+});
+
+export const entitlementSchema = z.object({
+  adsRemoved: z.boolean(),
+  purchaseToken: z.nullable(z.string()),
+  verifiedAt: z.nullable(timestampSchema),
+});
+
+export type Profile = z.infer<typeof profileSchema>;
+export type Category = z.infer<typeof categorySchema>;
+export type Item = z.infer<typeof itemSchema>;
+export type Photo = z.infer<typeof photoSchema>;
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** The time and the ids that a change needs, passed in so that the logic stays pure. */
+export interface Stamp {
+  now: string;
+  newId: () => string;
+}

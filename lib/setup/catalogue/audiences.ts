@@ -1,0 +1,34 @@
+// The kinds of nurse that several topics have in common.
+import type { Audience } from '@/lib/setup/rule';
+
+/** Narrows each audience with further conditions. */
+export function only(audiences: readonly Audience[], conditions: Partial<Audience>): Audience[] {
+  return audiences.map((audience) => ({ ...audience, ...conditions }));
+}
+
+/** Has an employer to leave. Returning while employed means coming back from other work. */
+export const LEAVERS: readonly Audience[] = [
+  { goals: ['jobChange'], statuses: ['employed', 'onLeave'] },
+  { goals: ['returnToWork'], statuses: ['employed'] },
+];
+
+export const BETWEEN_JOBS: readonly Audience[] = [
+  { goals: ['jobChange', 'returnToWork'], statuses: ['notWorking'] },
+];
+
+export const NEW_GRADUATES: readonly Audience[] = [
+  { goals: ['jobChange', 'returnToWork'], statuses: ['student'] },
+];
+
+export const EXPERIENCED_HIRES: readonly Audience[] = [...LEAVERS, ...BETWEEN_JOBS];
+
+export const NEW_HIRES: readonly Audience[] = [...EXPERIENCED_HIRES, ...NEW_GRADUATES];
+
+/** Goes back to the same employer, so there is nothing to apply for or resign from. */
+export const BACK_FROM_LEAVE: readonly Audience[] = [
+  { goals: ['returnToWork'], statuses: ['onLeave'] },
+];
+
+export const BACK_AFTER_BREAK: readonly Audience[] = [
+  { goals: ['returnToWork'], statuses: ['notWorking', 'employed'] },
+];

@@ -1,0 +1,126 @@
+// Applying for a first license. The offsets count from the filing day.
+import type { Audience, TemplateRule } from '@/lib/setup/rule';
+import { NEW_GRADUATES, only } from './audiences';
+import { LICENSES, NATIONAL } from './licenses';
+
+const APPLICANTS: readonly Audience[] = [
+  { goals: ['licenseProcedure'], extra: 'firstLicense' },
+  // Exam results come out about a week before a 1 April start, and filing follows at once.
+  ...only(NEW_GRADUATES, { extra: 'firstLicense', leadDays: 7 }),
+];
+
+export const FIRST_LICENSE: readonly TemplateRule[] = [
+  ...LICENSES.map(({ cert, name, counter }): TemplateRule => ({
+    key: `first-application-${cert}`,
+    title: {
+      ja: `${name.ja}免許申請書`,
+      en: `${name.en} license application (${name.ja}免許申請書)`,
+    },
+    guide: {
+      ja: `用紙は学校や申請窓口でもらえ、免許ごとに1通必要です。${counter.ja}`,
+      en: `Get the form from your school or the counter; each license needs its own. ${counter.en}`,
+    },
+    categoryId: 'application',
+    offsetDays: 6,
+    offeredTo: only(APPLICANTS, { requiresCert: [cert] }),
+  })),
+  {
+    key: 'first-medical-certificate',
+    title: { ja: '診断書（免許申請用）', en: 'Doctor’s certificate for the license (診断書)' },
+    guide: {
+      ja: '所定の用紙で医療機関に頼み、1週間ほどみておきます。発行から1か月以内のものが免許ごとに必要で、雇入時の健康診断書とは別です。',
+      en: 'A clinic fills in the set form, within about a week. Each license needs one under a month old; the hiring health check does not replace it.',
+    },
+    categoryId: 'health',
+    offsetDays: 6,
+    validDays: 28,
+    offeredTo: APPLICANTS,
+  },
+  {
+    key: 'first-residence-record',
+    title: {
+      ja: '住民票（本籍あり）または戸籍抄本（免許申請用）',
+      en: 'Residence or family record for the license (住民票・戸籍抄本)',
+    },
+    guide: {
+      ja: '市区町村で、本籍入り・個人番号なしの、発行から6か月以内のものを免許ごとに用意します。出願後に氏名や本籍が変わった人は戸籍抄本が必要です。',
+      en: 'Get one for each license from the municipal office: under six months old, with your domicile and without My Number. Use the family record if your name or domicile changed after exam entry.',
+    },
+    categoryId: 'identity',
+    offsetDays: 10,
+    validDays: 180,
+    offeredTo: APPLICANTS,
+  },
+  {
+    key: 'first-stamps',
+    title: { ja: '収入印紙（免許申請用）', en: 'Revenue stamps for the application (収入印紙)' },
+    guide: {
+      ja: '郵便局で、免許1件につき9,000円分（2027年1月時点）を買います。保健所では売っていないことがあります。',
+      en: 'Buy them at a post office: ¥9,000 a license as of January 2027. The health center may not sell them.',
+    },
+    categoryId: 'application',
+    offsetDays: 3,
+    offeredTo: only(APPLICANTS, { requiresCert: NATIONAL }),
+  },
+  {
+    key: 'first-lpn-fee',
+    title: { ja: '准看護師免許の申請手数料', en: 'LPN application fee (申請手数料)' },
+    guide: {
+      ja: '金額と納め方は都道府県ごとに異なります。国の収入印紙は使えません。',
+      en: 'Each prefecture sets the amount and how to pay. National revenue stamps are not accepted.',
+    },
+    categoryId: 'application',
+    offsetDays: 3,
+    offeredTo: only(APPLICANTS, { requiresCert: ['LPN'] }),
+  },
+  {
+    key: 'interim-proof-request',
+    title: {
+      ja: '登録済証明書の申請（はがき・オンライン）',
+      en: 'Request proof of registration (登録済証明書)',
+    },
+    guide: {
+      ja: '免許証が届くまでの証明になります。任意ですが、勤務先から求められることが多い書類です。',
+      en: 'It stands in for the license until that arrives. It is optional, but employers often want it.',
+    },
+    categoryId: 'license',
+    offsetDays: 3,
+    offeredTo: only(APPLICANTS, { requiresCert: NATIONAL }),
+  },
+  {
+    key: 'first-filing',
+    title: { ja: '免許申請書類を窓口に提出', en: 'File the license application (免許申請)' },
+    guide: {
+      ja: '住所地の保健所などに出します。合格しても、籍に登録されるまでは看護職として働けません。オンラインで申請できるかは窓口に確認してください。',
+      en: 'File where you live, usually at the public health center, and ask there about filing online. A pass alone does not let you practice until you are registered.',
+    },
+    categoryId: 'application',
+    offsetDays: 0,
+    offeredTo: APPLICANTS,
+  },
+  {
+    key: 'interim-proof-handover',
+    title: {
+      ja: '登録済証明書を勤務先に提出',
+      en: 'Give your employer the proof (登録済証明書の提出)',
+    },
+    guide: {
+      ja: '届くまでの期間は数日から2か月ほどと幅があります。届いたら早めに勤務先へ出します。',
+      en: 'It takes anything from days to two months to come. Hand it in soon after it does.',
+    },
+    categoryId: 'license',
+    offsetDays: -21,
+    offeredTo: only(APPLICANTS, { requiresCert: NATIONAL }),
+  },
+  {
+    key: 'first-collection',
+    title: { ja: '免許証の受け取り（新規）', en: 'Collect your first license (免許証の受け取り)' },
+    guide: {
+      ja: '2〜3か月ほどで通知が届き、春はさらにかかることがあります。受け取ったら勤務先に原本を見せます。',
+      en: 'A notice comes in two to three months, or longer in spring. Show the original at work once you have it.',
+    },
+    categoryId: 'license',
+    offsetDays: -90,
+    offeredTo: APPLICANTS,
+  },
+];

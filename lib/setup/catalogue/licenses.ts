@@ -1,0 +1,29 @@
+// The four nursing licenses. Each is its own certificate and needs its own application.
+import type { Bilingual, Certification } from '@/lib/model/choices';
+
+export interface License {
+  cert: Certification;
+  name: Bilingual;
+  /** Where its applications are filed, as a sentence for a guide. */
+  counter: Bilingual;
+}
+
+const NATIONAL_COUNTER: Bilingual = {
+  ja: '国の免許で、窓口は多くの場合、保健所です。',
+  en: 'This is a national license, and the counter is usually a public health center.',
+};
+
+const PREFECTURAL_COUNTER: Bilingual = {
+  ja: '都道府県知事の免許なので、様式は免許を出す都道府県のものを使います。',
+  en: 'A prefectural governor issues this license, so use the issuing prefecture’s form.',
+};
+
+export const LICENSES: readonly License[] = [
+  { cert: 'RN', name: { ja: '看護師', en: 'RN' }, counter: NATIONAL_COUNTER },
+  { cert: 'PHN', name: { ja: '保健師', en: 'PHN' }, counter: NATIONAL_COUNTER },
+  { cert: 'midwife', name: { ja: '助産師', en: 'Midwife' }, counter: NATIONAL_COUNTER },
+  { cert: 'LPN', name: { ja: '准看護師', en: 'LPN' }, counter: PREFECTURAL_COUNTER },
+];
+
+/** Paid for with revenue stamps. An LPN license is paid for as its prefecture says. */
+export const NATIONAL: readonly Certification[] = ['RN', 'PHN', 'midwife'];
