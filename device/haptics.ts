@@ -1,0 +1,7 @@
+// The light tick under a thumb.
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export function tick(): void {
+  // A device without a motor is no reason to interrupt anyone.
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+}

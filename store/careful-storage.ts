@@ -1,0 +1,71 @@
+// Storage in which a rejected write really changes nothing.
+// iOS keeps a rejected value in memory and saves it with the next good write, so the previous
+// value is written again first. Callers must not overlap their writes.
+import type { KeyValueStorage } from '@/device/storage';
+
+/** Android saves a row of over 1 MB and then cannot read it. A UTF-16 unit takes up to 3 bytes. */
+const MAX_VALUE_LENGTH = 300_000;
+
+export interface CarefulStorage extends Pick<
+  KeyValueStorage,
+  'getAllKeys' | 'getItem' | 'multiGet' | 'multiRemove'
+> {
+  /** Sets one key, or removes it given null. */
+  put(key: string, value: string | null): Promise<void>;
+  /** For keys that nothing points to yet, where a partial write does no harm. */
+  putUnreferenced(entries: [string, string][]): Promise<void>;
+  /** Queues a write that must succeed before any other. */
+  owe(key: string, value: string | null): void;
+  settleDebts(): Promise<void>;
+}
+
+function assertReadable(value: string | null): void {
+  if (value && value.length > MAX_VALUE_LENGTH) throw new Error('Record too large to read back');
+}
+
+export function carefulStorage(storage: KeyValueStorage): CarefulStorage {
+  const debts = new Map<string, string | null>();
+
+  const write = (key: string, value: string | null): Promise<void> =>
+    value === null ? storage.removeItem(key) : storage.setItem(key, value);
+
+  async function settleDebts(): Promise<void> {
+    for (const [key, value] of debts) {
+      await write(key, value);
+      debts.delete(key);
+    }
+  }
+
+  return {
+    getAllKeys: () => storage.getAllKeys(),
+    getItem: (key) => storage.getItem(key),
+    multiGet: (keys) => storage.multiGet(keys),
+    owe: (key, value) => void debts.set(key, value),
+    settleDebts,
+
+    async put(key, value) {
+      assertReadable(value);
+      await settleDebts();
+      const previous = await storage.getItem(key);
+      try {
+        await write(key, value);
+      } catch (error) {
+        debts.set(key, previous);
+        await settleDebts();
+        throw error;
+      }
+    },
+
+    async putUnreferenced(entries) {
+      entries.forEach(([, value]) => assertReadable(value));
+      await settleDebts();
+      await storage.multiSet(entries);
+    },
+
+    async multiRemove(keys) {
+      if (keys.length === 0) return;
+      await settleDebts();
+      await storage.multiRemove(keys);
+    },
+  };
+}
