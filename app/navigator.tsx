@@ -1,0 +1,73 @@
+// The four tabs, and the pages that open over them.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type InitialState, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Dock } from '@/components/shell/Dock';
+import { useWording } from '@/hooks/use-wording';
+import type { Launch } from '@/store/store';
+import { CategoriesScreen } from './categories';
+import { ExportScreen } from './export';
+import { ItemEditorScreen } from './item-editor';
+import { PurchaseScreen } from './purchase';
+import type { Routes, TabRoutes } from './routes';
+import { SetupScreen } from './setup';
+import { DeadlinesScreen } from './tabs/deadlines';
+import { DocumentsScreen } from './tabs/documents';
+import { HomeScreen } from './tabs/home';
+import { SettingsScreen } from './tabs/settings';
+import { TargetDateScreen } from './target-date';
+
+const Pages = createNativeStackNavigator<Routes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import is always bundled
+const gallery = __DEV__ ? (require('./gallery') as typeof import('./gallery')) : null;
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <Dock {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Documents" component={DocumentsScreen} />
+      <Tab.Screen name="Deadlines" component={DeadlinesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+function openingState({ isFirst, parkedEdit }: Launch): InitialState {
+  const tabs = { name: 'Tabs' };
+  if (parkedEdit) {
+    const params: Routes['ItemEditor'] = {
+      itemId: parkedEdit.itemId,
+      prefill: parkedEdit.form,
+      resumed: true,
+    };
+    return { routes: [tabs, { name: 'ItemEditor', params }] };
+  }
+  return { routes: isFirst ? [tabs, { name: 'Setup' }] : [tabs] };
+}
+
+export function Navigator({ launch }: { launch: Launch }): ReactElement {
+  const { appName } = useWording();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      initialState={openingState(launch)}
+      documentTitle={{ formatter: () => appName }}
+    >
+      <Pages.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Pages.Screen name="Tabs" component={Tabs} />
+        {/* Swiping back would drop all the answers instead of going back one. */}
+        <Pages.Screen name="Setup" component={SetupScreen} options={{ gestureEnabled: false }} />
+        <Pages.Screen name="ItemEditor" component={ItemEditorScreen} />
+        <Pages.Screen name="TargetDate" component={TargetDateScreen} />
+        <Pages.Screen name="Export" component={ExportScreen} />
+        <Pages.Screen name="Categories" component={CategoriesScreen} />
+        <Pages.Screen name="Purchase" component={PurchaseScreen} />
+        {gallery && <Pages.Screen name="Gallery" component={gallery.GalleryScreen} />}
+      </Pages.Navigator>
+    </NavigationContainer>
+  );
+}

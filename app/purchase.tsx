@@ -1,0 +1,36 @@
+// Buys or restores Remove Ads.
+import type { ReactElement } from 'react';
+import { TestStorePanel } from '@/components/settings/TestStorePanel';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Panel } from '@/components/ui/Panel';
+import { Stack } from '@/components/ui/Stack';
+import { COLOR } from '@/constants/tokens';
+import { useRuntime } from '@/hooks/runtime';
+import { usePurchase } from '@/hooks/use-purchase';
+import type { RouteProps } from './routes';
+
+export function PurchaseScreen({ navigation }: RouteProps<'Purchase'>): ReactElement {
+  const { billing, wording } = useRuntime();
+  const { price, isOwned, isBusy, result, buy, restore } = usePurchase();
+  const words = wording.purchase;
+  const headline = isOwned ? words.owned : price;
+
+  return (
+    <Page header={<PageHeader title={words.title} onBack={navigation.goBack} />}>
+      <Panel depth="raised">
+        {headline && <AppText variant="pageTitle">{headline}</AppText>}
+        <AppText color={COLOR.secondary}>{words.body}</AppText>
+      </Panel>
+      <Stack gap="sm">
+        {!isOwned && <Button label={words.buy} disabled={isBusy} onPress={buy} />}
+        <Button kind="secondary" label={words.restore} disabled={isBusy} onPress={restore} />
+      </Stack>
+      {result && <Notice {...result} />}
+      {billing.testOutcome && <TestStorePanel outcome={billing.testOutcome} />}
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+// The providers around the app, and the toast and dialog over it.
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from '@/components/shell/CrashGuard';
+import { DialogHost } from '@/components/shell/DialogHost';
+import { ToastHost } from '@/components/shell/ToastHost';
+import { createRuntime, RuntimeContext } from '@/hooks/runtime';
+import { useLaunch } from '@/hooks/use-launch';
+import { Navigator } from './navigator';
+import { BlockedScreen, CrashScreen, LoadFailedScreen } from './trouble';
+
+function Launcher(): ReactElement | null {
+  const state = useLaunch();
+  switch (state.phase) {
+    case 'loading':
+      return null;
+    case 'blocked':
+      return <BlockedScreen obstacle={state.obstacle} />;
+    case 'failed':
+      return <LoadFailedScreen />;
+    case 'ready':
+      return (
+        <CrashGuard fallback={(retry) => <CrashScreen onRetry={retry} />}>
+          <Navigator launch={state.launch} />
+        </CrashGuard>
+      );
+  }
+}
+
+export function App(): ReactElement {
+  const [runtime] = useState(createRuntime);
+  return (
+    <RuntimeContext value={runtime}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="dark" />
+          <Launcher />
+          <ToastHost />
+          <DialogHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,49 @@
+// Guided setup: five questions, then a review. Nothing is written before Finish.
+import type { ReactElement } from 'react';
+import { QuestionPage } from '@/components/setup/QuestionPage';
+import { ReviewPage } from '@/components/setup/ReviewPage';
+import { SetupHeader } from '@/components/setup/SetupHeader';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import { useExclusive } from '@/hooks/use-exclusive';
+import { useSetupForm } from '@/hooks/use-setup-form';
+import { useSetupReview } from '@/hooks/use-setup-review';
+import { useToday } from '@/hooks/use-today';
+import { useWording } from '@/hooks/use-wording';
+import type { RouteProps } from './routes';
+
+export function SetupScreen({ navigation }: RouteProps<'Setup'>): ReactElement {
+  const { common, setup } = useWording();
+  const today = useToday();
+  const form = useSetupForm(navigation.goBack);
+  const review = useSetupReview(form.completeAnswers);
+  const { isBusy, run } = useExclusive();
+
+  async function finish(): Promise<void> {
+    if ((await form.validate()) && (await review?.finish()))
+      navigation.popTo('Tabs', { screen: 'Home' });
+  }
+
+  const footer = (
+    <>
+      {form.page !== 'goal' && <Button kind="secondary" label={common.back} onPress={form.back} />}
+      <Button
+        grow
+        label={review ? setup.finish : setup.next}
+        disabled={isBusy}
+        onPress={review ? () => run(finish) : form.next}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      header={<SetupHeader page={form.page} onClose={navigation.goBack} />}
+      footer={footer}
+      scrollKey={form.page}
+    >
+      {form.page !== 'review' && <QuestionPage question={form.page} form={form} today={today} />}
+      {review && <ReviewPage form={form} review={review} today={today} />}
+    </Page>
+  );
+}

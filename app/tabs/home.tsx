@@ -1,0 +1,75 @@
+// The countdown, the progress and what is due next.
+import type { ReactElement } from 'react';
+import type { TabProps } from '@/app/routes';
+import { ItemCard } from '@/components/checklist/ItemCard';
+import { PasteButton } from '@/components/extract/PasteButton';
+import { CountdownCard } from '@/components/home/CountdownCard';
+import { ProgressCard } from '@/components/home/ProgressCard';
+import { AppText } from '@/components/ui/AppText';
+import { BlankState } from '@/components/ui/BlankState';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import { PageHeader } from '@/components/ui/PageHeader';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
+import { COLOR } from '@/constants/tokens';
+import { useChecklist } from '@/hooks/use-checklist';
+import { useToday } from '@/hooks/use-today';
+import { useWording } from '@/hooks/use-wording';
+import { progressOf } from '@/lib/checklist/progress';
+import { describeDay } from '@/lib/dates/describe';
+import { nextDeadlines } from '@/lib/deadlines/agenda';
+
+export function HomeScreen({ navigation }: TabProps): ReactElement {
+  const wording = useWording();
+  const { profile, items } = useChecklist();
+  const today = useToday();
+  const next = nextDeadlines(items);
+  const { home } = wording;
+
+  return (
+    <Page header={<PageHeader title={wording.tabs.Home} subtitle={describeDay(today, wording)} />}>
+      {profile ? (
+        <CountdownCard
+          profile={profile}
+          today={today}
+          onPress={() => navigation.navigate('TargetDate')}
+        />
+      ) : (
+        <BlankState icon="clipboard-outline" title={home.welcomeTitle} body={home.welcomeBody}>
+          <Button label={home.startSetup} onPress={() => navigation.navigate('Setup')} />
+        </BlankState>
+      )}
+      {(profile || items.length > 0) && (
+        <>
+          <ProgressCard {...progressOf(items)} />
+          <Section title={home.nextDeadlines}>
+            {next.map((item) => (
+              <ItemCard
+                key={item.id}
+                item={item}
+                today={today}
+                onOpen={() => navigation.navigate('ItemEditor', { itemId: item.id })}
+              />
+            ))}
+            {next.length === 0 && <AppText color={COLOR.secondary}>{home.nothingDue}</AppText>}
+          </Section>
+          <Stack across wrap gap="sm">
+            <PasteButton
+              grow
+              confirmLabel={wording.extract.createItem}
+              onConfirm={(prefill) => navigation.navigate('ItemEditor', { prefill })}
+            />
+            <Button
+              grow
+              kind="secondary"
+              icon="share-outline"
+              label={wording.summary.screenTitle}
+              onPress={() => navigation.navigate('Export')}
+            />
+          </Stack>
+        </>
+      )}
+    </Page>
+  );
+}

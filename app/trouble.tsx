@@ -1,0 +1,51 @@
+// The screens that show when the app cannot.
+import type { ReactElement } from 'react';
+import { BlankState } from '@/components/ui/BlankState';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import type { Obstacle } from '@/device/window';
+import { useRuntime } from '@/hooks/runtime';
+import { useBackup } from '@/hooks/use-backup';
+import { useWording } from '@/hooks/use-wording';
+
+export function LoadFailedScreen(): ReactElement {
+  const { store, wording } = useRuntime();
+  const { restore } = useBackup();
+  return (
+    <Page>
+      <BlankState
+        icon="alert-circle-outline"
+        tone="red"
+        title={wording.launch.failedTitle}
+        body={wording.launch.failedBody}
+      >
+        <Button label={wording.common.retry} onPress={store.load} />
+        <Button kind="secondary" label={wording.restore.action} onPress={restore} />
+      </BlankState>
+    </Page>
+  );
+}
+
+export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { launch, common } = useWording();
+  return (
+    <Page>
+      <BlankState
+        icon="alert-circle-outline"
+        tone="red"
+        title={launch.crashTitle}
+        body={launch.crashBody}
+      >
+        <Button label={common.retry} onPress={onRetry} />
+      </BlankState>
+    </Page>
+  );
+}
+
+export function BlockedScreen({ obstacle }: { obstacle: Obstacle }): ReactElement {
+  return (
+    <Page>
+      <BlankState icon="browsers-outline" tone="amber" {...useWording().launch[obstacle]} />
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+// Two sideways rows of chips with live counts: state and badge, then category.
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { SPACE } from '@/constants/tokens';
+import { useRuntime } from '@/hooks/runtime';
+import { useCategories } from '@/hooks/use-checklist';
+import { usePart } from '@/hooks/use-readable';
+import { type FilterChip, filterChips } from '@/lib/checklist/chips';
+
+function CountedChip({ group, value, label }: FilterChip): ReactElement {
+  const { finder } = useRuntime();
+  const isOn = usePart(finder.narrowing, ({ filters }) => filters[group].includes(value));
+  const count = usePart(finder.listing, ({ counts }) => counts[group].get(value) ?? 0);
+  return (
+    <Chip
+      role="checkbox"
+      label={label}
+      count={count}
+      isOn={isOn}
+      onPress={() => finder.toggleChip(group, value)}
+    />
+  );
+}
+
+function ChipRow({ chips }: { chips: FilterChip[] }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {chips.map((chip) => (
+        <CountedChip key={chip.value} {...chip} />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function FilterBar(): ReactElement {
+  const chips = filterChips(useCategories(), useRuntime().wording);
+  return (
+    <>
+      <ChipRow chips={chips.filter(({ group }) => group !== 'category')} />
+      <ChipRow chips={chips.filter(({ group }) => group === 'category')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
+});

@@ -1,0 +1,85 @@
+// One item as a row. Where `onCycle` is given, its icon is a button of its own.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Panel } from '@/components/ui/Panel';
+import { Touch, type TouchProps } from '@/components/ui/Touch';
+import { COLOR, SIZE, SPACE } from '@/constants/tokens';
+import { useWording } from '@/hooks/use-wording';
+import type { Highlights } from '@/lib/checklist/highlight';
+import { NEXT_STATE } from '@/lib/checklist/progress';
+import type { Day } from '@/lib/dates/day';
+import type { Item } from '@/lib/model/records';
+import { ItemDetails } from './ItemDetails';
+import { MarkedText } from './MarkedText';
+import { STATE_LOOKS, StateIcon } from './StateIcon';
+
+interface Props extends Pick<TouchProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  item: Item;
+  today: Day;
+  highlights?: Highlights;
+  onOpen: () => void;
+  onCycle?: () => void;
+}
+
+export function ItemCard({
+  item,
+  today,
+  highlights,
+  onOpen,
+  onCycle,
+  ...readerActions
+}: Props): ReactElement {
+  const { states, documents } = useWording();
+  const { title, state } = item;
+  return (
+    <Panel
+      flush
+      testID="item-row"
+      style={[styles.card, { borderLeftColor: STATE_LOOKS[state].stripe }]}
+    >
+      {onCycle && (
+        <Touch
+          testID="item-state"
+          aria-label={documents.stateButton(title, states[state])}
+          accessibilityHint={documents.stateHint(states[NEXT_STATE[state]])}
+          onPress={onCycle}
+          style={styles.state}
+        >
+          <StateIcon state={state} />
+        </Touch>
+      )}
+      <Touch onPress={onOpen} style={styles.opener} {...readerActions}>
+        {!onCycle && (
+          <View role="img" aria-label={states[state]} style={styles.state}>
+            <StateIcon state={state} size="medium" />
+          </View>
+        )}
+        <View style={styles.text}>
+          <AppText variant="rowTitle" color={state === 'done' ? COLOR.muted : COLOR.ink}>
+            {highlights ? <MarkedText runs={highlights.title} /> : title}
+          </AppText>
+          {highlights?.notes && (
+            <AppText variant="caption" color={COLOR.secondary}>
+              <MarkedText runs={highlights.notes} />
+            </AppText>
+          )}
+          <ItemDetails item={item} today={today} />
+        </View>
+      </Touch>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', minHeight: SIZE.row, borderLeftWidth: SIZE.stripe },
+  state: { width: SIZE.button, alignItems: 'center', justifyContent: 'center' },
+  opener: { flex: 1, flexDirection: 'row' },
+  text: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: SPACE.hair,
+    paddingVertical: SPACE.sm,
+    paddingRight: SPACE.md,
+  },
+});

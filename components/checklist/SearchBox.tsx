@@ -1,0 +1,55 @@
+// The search field. It sits outside the list, so that new results never take its focus.
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextBox } from '@/components/ui/TextBox';
+import { SIZE, SPACE } from '@/constants/tokens';
+import { useRuntime } from '@/hooks/runtime';
+import { usePart } from '@/hooks/use-readable';
+
+export function SearchBox(): ReactElement {
+  const { finder, wording } = useRuntime();
+  const isEmpty = usePart(finder.narrowing, ({ query }) => query === '');
+  const input = useRef<TextInput>(null);
+
+  // The field holds its own text, so it is told when the query is cleared from elsewhere.
+  useEffect(() => {
+    if (isEmpty) input.current?.clear();
+  }, [isEmpty]);
+
+  return (
+    <View style={styles.frame}>
+      <TextBox
+        ref={input}
+        label={wording.documents.search}
+        placeholder={wording.documents.search}
+        initialText={finder.narrowing.get().query}
+        onChangeText={finder.setQuery}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={styles.glass}>
+        <Icon name="search-outline" />
+      </View>
+      {!isEmpty && (
+        <View style={styles.clear}>
+          <IconButton
+            bare
+            icon="close-circle"
+            label={wording.documents.clearSearch}
+            onPress={() => finder.setQuery('')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center', marginHorizontal: SPACE.gutter },
+  input: { minHeight: SIZE.touch, paddingLeft: SIZE.touch, paddingRight: SIZE.touch },
+  glass: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});

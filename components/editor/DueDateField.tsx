@@ -1,0 +1,51 @@
+// The due date, and for a generated item whether it still follows the target.
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { DateBox } from '@/components/ui/DateBox';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { Stack } from '@/components/ui/Stack';
+import { problemText, useWording } from '@/hooks/use-wording';
+import { type ItemForm, offsetAfterEdit } from '@/lib/checklist/draft';
+import type { Day } from '@/lib/dates/day';
+import type { Item } from '@/lib/model/records';
+
+interface Props {
+  control: Control<ItemForm>;
+  saved: Item | undefined;
+  today: Day;
+}
+
+export function DueDateField({ control, saved, today }: Props): ReactElement {
+  const wording = useWording();
+  const { editor } = wording;
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'dueDate' });
+  const offsetDays = offsetAfterEdit(saved, value);
+  const hint = offsetDays === null ? editor.fixedDate : editor.followsTarget(offsetDays);
+
+  return (
+    <Field
+      label={editor.dueDate}
+      hint={saved?.origin === 'template' && value ? hint : undefined}
+      error={problemText(fieldState.error, wording)}
+    >
+      <Stack across gap="sm">
+        <Stack fill>
+          <DateBox
+            label={editor.dueDate}
+            value={value}
+            today={today}
+            isInvalid={fieldState.invalid}
+            onChange={onChange}
+          />
+        </Stack>
+        {value !== null && (
+          <IconButton icon="close" label={wording.dates.clear} onPress={() => onChange(null)} />
+        )}
+      </Stack>
+    </Field>
+  );
+}

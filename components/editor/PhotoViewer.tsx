@@ -1,0 +1,43 @@
+// One photo, full screen.
+import type { ReactElement } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Stack } from '@/components/ui/Stack';
+import { COLOR, SPACE } from '@/constants/tokens';
+import { useWording } from '@/hooks/use-wording';
+import type { Photo } from '@/lib/model/records';
+import { StoredPhoto } from './StoredPhoto';
+
+interface Props {
+  photo: Photo;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ photo, onDelete, onClose }: Props): ReactElement {
+  const { photos, common } = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={photos.title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <Stack across wrap gap="sm" style={styles.bar}>
+          <IconButton icon="close" label={common.close} onPress={onClose} />
+          <Button kind="danger" icon="trash-outline" label={photos.delete} onPress={onDelete} />
+        </Stack>
+        <StoredPhoto photo={photo} fit="contain" />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: COLOR.ink },
+  bar: { justifyContent: 'space-between', padding: SPACE.lg },
+});

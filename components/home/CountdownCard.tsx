@@ -1,0 +1,47 @@
+// The goal and the days to its target. A tap changes the date.
+import type { ReactElement } from 'react';
+import { GOAL_ICONS } from '@/components/setup/icons';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Panel } from '@/components/ui/Panel';
+import { Stack } from '@/components/ui/Stack';
+import { Touch } from '@/components/ui/Touch';
+import { TONE } from '@/constants/tokens';
+import { useWording } from '@/hooks/use-wording';
+import { type Day, daysUntil } from '@/lib/dates/day';
+import { describeDay } from '@/lib/dates/describe';
+import type { Profile } from '@/lib/model/records';
+
+interface Props {
+  profile: Profile;
+  today: Day;
+  onPress: () => void;
+}
+
+export function CountdownCard({
+  profile: { goal, targetDate },
+  today,
+  onPress,
+}: Props): ReactElement {
+  const wording = useWording();
+  const { name, target } = wording.goals[goal];
+  return (
+    <Touch accessibilityHint={wording.target.change} onPress={onPress}>
+      <Panel depth="raised" tone="blue">
+        <Stack across gap="sm">
+          <Icon name={GOAL_ICONS[goal]} color={TONE.blue.text} />
+          <AppText bold color={TONE.blue.text}>
+            {name}
+          </AppText>
+        </Stack>
+        <AppText variant="figure">{wording.home.countdown(daysUntil(targetDate, today))}</AppText>
+        <Stack across gap="sm">
+          <Stack fill>
+            <AppText>{`${target} · ${describeDay(targetDate, wording)}`}</AppText>
+          </Stack>
+          <Icon name="create-outline" color={TONE.blue.text} />
+        </Stack>
+      </Panel>
+    </Touch>
+  );
+}

@@ -1,0 +1,54 @@
+// The five answers, each with a link to change it.
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Stack } from '@/components/ui/Stack';
+import { COLOR } from '@/constants/tokens';
+import { QUESTIONS, type SetupQuestion } from '@/hooks/use-setup-form';
+import { useWording } from '@/hooks/use-wording';
+import { describeDay } from '@/lib/dates/describe';
+import type { Answers } from '@/lib/setup/answers';
+
+export function AnswerSummary({
+  answers,
+  onChange,
+}: {
+  answers: Answers;
+  onChange: (question: SetupQuestion) => void;
+}): ReactElement {
+  const wording = useWording();
+  const { setup, goals } = wording;
+  const labels = { ...setup.answerLabels, targetDate: goals[answers.goal].target };
+  const values: Record<SetupQuestion, string> = {
+    goal: goals[answers.goal].name,
+    employmentStatus: wording.statuses[answers.employmentStatus].name,
+    workplaceType: wording.workplaces[answers.workplaceType].name,
+    certifications:
+      answers.certifications
+        .map((cert) => wording.certifications[cert].name)
+        .join(wording.common.separator) || setup.noCertification,
+    targetDate: describeDay(answers.targetDate, wording),
+  };
+
+  return (
+    <RowGroup>
+      {QUESTIONS.map((question) => (
+        <Stack key={question} across gap="sm">
+          <Stack fill>
+            <AppText variant="caption" color={COLOR.muted}>
+              {labels[question]}
+            </AppText>
+            <AppText bold>{values[question]}</AppText>
+          </Stack>
+          <Button
+            kind="link"
+            label={setup.change}
+            aria-label={setup.changeAnswer(labels[question])}
+            onPress={() => onChange(question)}
+          />
+        </Stack>
+      ))}
+    </RowGroup>
+  );
+}

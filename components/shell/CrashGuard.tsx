@@ -1,0 +1,21 @@
+// Catches an error in rendering, and shows something else in its place.
+import { Component, type ReactNode } from 'react';
+
+interface Props {
+  fallback: (retry: () => void) => ReactNode;
+  children: ReactNode;
+}
+
+export class CrashGuard extends Component<Props, { hasCrashed: boolean }> {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError(): { hasCrashed: boolean } {
+    return { hasCrashed: true };
+  }
+
+  retry = (): void => this.setState({ hasCrashed: false });
+
+  render(): ReactNode {
+    return this.state.hasCrashed ? this.props.fallback(this.retry) : this.props.children;
+  }
+}

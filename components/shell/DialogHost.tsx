@@ -1,0 +1,63 @@
+// Shows the current dialog. `Alert.alert` would do nothing in a browser.
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Panel } from '@/components/ui/Panel';
+import { Stack } from '@/components/ui/Stack';
+import { COLOR, SIZE, SPACE } from '@/constants/tokens';
+import { useRuntime } from '@/hooks/runtime';
+import { useReadable } from '@/hooks/use-readable';
+
+export function DialogHost(): ReactElement | null {
+  const { feedback, wording } = useRuntime();
+  const dialog = useReadable(feedback.dialog);
+  if (!dialog) return null;
+
+  const { title, body, confirmLabel, cancelLabel, answer } = dialog;
+  const decline = (): void => answer(false);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={decline}
+    >
+      <View style={styles.scrim}>
+        <Panel depth="floating" flush style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AppText variant="section" role="heading">
+              {title}
+            </AppText>
+            <AppText color={COLOR.secondary}>{body}</AppText>
+            <Stack across wrap gap="sm" style={styles.buttons}>
+              <Button
+                grow
+                kind="secondary"
+                label={cancelLabel ?? (confirmLabel ? wording.common.cancel : wording.common.close)}
+                onPress={decline}
+              />
+              {confirmLabel && (
+                <Button grow kind="danger" label={confirmLabel} onPress={() => answer(true)} />
+              )}
+            </Stack>
+          </ScrollView>
+        </Panel>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.gutter,
+    backgroundColor: COLOR.scrim,
+  },
+  dialog: { width: '100%', maxWidth: SIZE.dialog, maxHeight: '85%' },
+  content: { padding: SPACE.gutter, gap: SPACE.sm },
+  buttons: { paddingTop: SPACE.md },
+});

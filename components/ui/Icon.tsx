@@ -1,0 +1,16 @@
+// The one icon set. Icons are decoration: the text or label beside them carries the meaning.
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { COLOR, ICON_SIZE } from '@/constants/tokens';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: keyof typeof ICON_SIZE;
+  color?: string;
+}
+
+export function Icon({ name, size = 'medium', color = COLOR.secondary }: Props): ReactElement {
+  return <Ionicons name={name} size={ICON_SIZE[size]} color={color} aria-hidden />;
+}

@@ -1,0 +1,31 @@
+// The virtualized list of every screen that can hold thousands of rows.
+import type { ReactElement, Ref } from 'react';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { SIZE, SPACE } from '@/constants/tokens';
+
+export type LongListHandle<T> = FlatList<T>;
+
+interface Props<T> extends Pick<
+  FlatListProps<T>,
+  'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent' | 'ListHeaderComponent'
+> {
+  ref?: Ref<LongListHandle<T>>;
+}
+
+export function LongList<T>(props: Props<T>): ReactElement {
+  return (
+    <FlatList
+      windowSize={5}
+      // On Android, clipping has crashed as the rows change.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row can scroll clear of a floating button.
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SIZE.addButton + SPACE.xxl },
+});

@@ -1,0 +1,95 @@
+// A tall bottom sheet. The modal around it traps the focus and takes Android's Back button.
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLOR, RADIUS, SPACE } from '@/constants/tokens';
+import { keyboardHeight } from '@/device/keyboard';
+import { useRuntime } from '@/hooks/runtime';
+import { useReadable } from '@/hooks/use-readable';
+import { IconButton } from './IconButton';
+import { COLUMN } from './Page';
+import { PageHeader } from './PageHeader';
+
+/** Tall and fixed, so that a field at its top is always clear of the keyboard. */
+const SNAP_POINTS = ['88%'];
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, children }: Props): ReactElement {
+  const { isSheetOpen, wording } = useRuntime();
+  const paddingBottom = useSafeAreaInsets().bottom + (useReadable(keyboardHeight) ?? 0) + SPACE.xl;
+
+  useEffect(() => {
+    isSheetOpen.set(true);
+    return () => isSheetOpen.set(false);
+  }, [isSheetOpen]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <BottomSheet
+          snapPoints={SNAP_POINTS}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          // Otherwise a screen reader sees one slider, and none of the content.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={Handle}
+          style={styles.sheet}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom }]}>
+              <PageHeader
+                title={title}
+                action={<IconButton icon="close" label={wording.common.close} onPress={onClose} />}
+              />
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const Handle = (): ReactElement => <View style={styles.handle} />;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: COLOR.scrim },
+  sheet: {
+    backgroundColor: COLOR.canvasTop,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: SPACE.xxl,
+    height: SPACE.xs,
+    margin: SPACE.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: COLOR.outline,
+  },
+  content: { ...COLUMN, paddingHorizontal: SPACE.gutter, gap: SPACE.lg },
+});

@@ -1,0 +1,38 @@
+// A text input that leaves Japanese composition alone: no `value`, and no `maxLength`.
+import type { ReactElement, Ref } from 'react';
+import { useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { COLOR, SIZE, SPACE } from '@/constants/tokens';
+import { INPUT_BOX, INPUT_TEXT, INVALID_BOX } from './Field';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Read once. To put other text in the box, give it a new `key`. */
+  initialText: string;
+  isInvalid?: boolean;
+}
+
+export function TextBox({
+  label,
+  initialText,
+  isInvalid,
+  style,
+  ...props
+}: TextBoxProps): ReactElement {
+  const [defaultValue] = useState(initialText);
+  return (
+    <TextInput
+      aria-label={label}
+      defaultValue={defaultValue}
+      placeholderTextColor={COLOR.muted}
+      style={[styles.box, props.multiline && styles.area, isInvalid && INVALID_BOX, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { ...INPUT_BOX, ...INPUT_TEXT },
+  area: { minHeight: SIZE.textArea, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+});

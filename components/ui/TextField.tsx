@@ -1,0 +1,52 @@
+// A react-hook-form text field with its label, character count and error.
+import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { COLOR, TONE } from '@/constants/tokens';
+import { problemText, useWording } from '@/hooks/use-wording';
+import { countCharacters } from '@/lib/model/records';
+import { AppText } from './AppText';
+import { Field } from './Field';
+import { TextBox, type TextBoxProps } from './TextBox';
+
+interface Props<Form extends FieldValues> extends Omit<TextBoxProps, 'initialText' | 'ref'> {
+  control: Control<Form>;
+  name: FieldPathByValue<Form, string | null>;
+  limit: number;
+}
+
+export function TextField<Form extends FieldValues>({
+  control,
+  name,
+  limit,
+  ...props
+}: Props<Form>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const error = problemText(fieldState.error, useWording());
+  const text: string = value ?? '';
+  const length = countCharacters(text);
+  const counter = (
+    <AppText
+      variant="caption"
+      color={length > limit ? TONE.red.text : COLOR.secondary}
+    >{`${length}/${limit}`}</AppText>
+  );
+  return (
+    <Field label={props.label} aside={counter} error={error}>
+      <TextBox
+        ref={ref}
+        initialText={text}
+        onChangeText={onChange}
+        isInvalid={error !== undefined}
+        {...props}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,31 @@
+// Selectors over the saved checklist.
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import type { Checklist } from '@/lib/model/checklist';
+import type { Category, Item, Profile } from '@/lib/model/records';
+import { useRuntime } from './runtime';
+import { usePart } from './use-readable';
+
+const subscribeToNothing = (): (() => void) => () => undefined;
+
+/** Follows changes only while the screen is in front, so that a tap never pays for hidden tabs. */
+export function useChecklist(): Checklist {
+  const { checklist } = useRuntime().store;
+  return useSyncExternalStore(
+    useIsFocused() ? checklist.subscribe : subscribeToNothing,
+    checklist.get,
+  );
+}
+
+export function useProfile(): Profile | null {
+  return usePart(useRuntime().store.checklist, ({ profile }) => profile);
+}
+
+export function useCategories(): readonly Category[] {
+  return usePart(useRuntime().store.checklist, ({ categories }) => categories);
+}
+
+export function useItem(id: string): Item | undefined {
+  const { store } = useRuntime();
+  return usePart(store.checklist, () => store.itemById(id));
+}

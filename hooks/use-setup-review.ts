@@ -1,0 +1,61 @@
+// The choices on setup's last page, and Finish.
+import { useState } from 'react';
+import { toggled } from '@/lib/collections';
+import type { Answers } from '@/lib/setup/answers';
+import { type SetupMode, type SetupRequest, suggestedMode } from '@/lib/setup/apply';
+import { previewSetup, type SetupPreview } from '@/lib/setup/preview';
+import { useRuntime } from './runtime';
+import { useToday } from './use-today';
+
+export interface SetupReview {
+  answers: Answers;
+  hasItems: boolean;
+  mode: SetupMode;
+  preview: SetupPreview;
+  setMode(mode: SetupMode): void;
+  toggleKey(key: string): void;
+  /** Resolves to whether the checklist was saved. */
+  finish(): Promise<boolean>;
+}
+
+/** Null until there are complete answers to review. */
+export function useSetupReview(answers: Answers | null): SetupReview | null {
+  const { store, actions, feedback, finder, language, wording } = useRuntime();
+  const today = useToday();
+  // Only Finish changes it, and the page should not redraw as a re-run while it closes.
+  const [checklist] = useState(store.checklist.get);
+  const [chosenMode, setMode] = useState<SetupMode | null>(null);
+  const [unticked, setUnticked] = useState<string[]>([]);
+  if (!answers) return null;
+
+  const hasItems = checklist.items.length > 0;
+  const mode = hasItems
+    ? (chosenMode ?? suggestedMode(checklist.profile, answers.goal, today))
+    : 'add';
+  const request: SetupRequest = { answers, mode, unticked, today, language };
+  const preview = previewSetup(checklist, request);
+
+  async function finish(): Promise<boolean> {
+    const { replaceTitle, replaceBody, replace } = wording.setup;
+    const isAgreed =
+      mode === 'add' ||
+      (await feedback.ask({
+        title: replaceTitle,
+        body: replaceBody(preview.losses),
+        confirmLabel: replace,
+      }));
+    const isSaved = isAgreed && (await actions.finishSetup(request));
+    if (isSaved) finder.clear();
+    return isSaved;
+  }
+
+  return {
+    answers,
+    hasItems,
+    mode,
+    preview,
+    setMode,
+    finish,
+    toggleKey: (key) => setUnticked((keys) => toggled(keys, key)),
+  };
+}

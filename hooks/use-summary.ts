@@ -1,0 +1,44 @@
+// The submission summary, and the three ways to send it.
+import { useMemo } from 'react';
+import { copyText } from '@/device/clipboard';
+import { printHtml } from '@/device/print';
+import { shareText } from '@/device/share';
+import { summaryAsHtml } from '@/lib/summary/html';
+import {
+  summarize,
+  summaryAsText,
+  type SummaryLine,
+  type SummaryScope,
+} from '@/lib/summary/summary';
+import { useRuntime } from './runtime';
+import { useChecklist } from './use-checklist';
+import { useExclusive } from './use-exclusive';
+import { useToday } from './use-today';
+
+export interface Summary {
+  lines: SummaryLine[];
+  copy(): void;
+  share(): void;
+  print(): void;
+}
+
+export function useSummary(scope: SummaryScope): Summary {
+  const { feedback, wording, language } = useRuntime();
+  const checklist = useChecklist();
+  const today = useToday();
+  const lines = useMemo(
+    () => summarize(checklist, scope, today, wording),
+    [checklist, scope, today, wording],
+  );
+  // A second share or print throws while the first is open.
+  const { run } = useExclusive();
+  const send = (task: () => Promise<void>): void => run(() => feedback.attempt(task));
+  const { title, copied } = wording.summary;
+
+  return {
+    lines,
+    copy: () => send(() => copyText(summaryAsText(lines)).then(() => feedback.tell(copied))),
+    share: () => send(() => shareText(summaryAsText(lines), title)),
+    print: () => send(() => printHtml(summaryAsHtml(lines, title, language))),
+  };
+}
