@@ -66,6 +66,14 @@ export function createFinder(store: Store, today: Readable<Day>): Finder {
     refresh();
   }
 
+  /** A restore can take a category away, and its filter would then be hidden. */
+  function dropFiltersWithoutChip(): void {
+    const { filters } = narrowing.get();
+    const { categories } = store.checklist.get();
+    const category = filters.category.filter((id) => categories.some((each) => each.id === id));
+    if (category.length < filters.category.length) narrow({ filters: { ...filters, category } });
+  }
+
   today.subscribe(() => refresh());
   store.checklist.subscribe(() => {
     const change = store.lastChange();
@@ -73,7 +81,10 @@ export function createFinder(store: Store, today: Readable<Day>): Finder {
       pinned.add(change.item.id);
       return refresh(afterStateChange(cached, change, narrowing.get().filters, today.get()));
     }
-    if (change?.kind === 'whole') pinned.clear();
+    if (change?.kind === 'whole') {
+      pinned.clear();
+      dropFiltersWithoutChip();
+    }
     refresh();
   });
 

@@ -11,6 +11,7 @@ import {
   generationPrefix,
   HEAD_KEY,
   itemKey,
+  profileKey,
   SET_ASIDE_PREFIX,
   setAsideKey,
 } from './keys';
@@ -83,7 +84,8 @@ export function createRepository(
       );
       for (const [key, value] of unreadable) {
         storage.owe(setAsideKey(key), value);
-        storage.owe(key, null);
+        // An empty profile stays behind, since a generation without keys reads as lost data.
+        storage.owe(key, key === profileKey(current) ? JSON.stringify(null) : null);
       }
       generation = current;
       stalePrefixes = [ANY_GENERATION_PREFIX];

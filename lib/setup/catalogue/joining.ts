@@ -28,7 +28,10 @@ export const JOINING: readonly TemplateRule[] = [
   },
   {
     key: 'pension-number',
-    title: { ja: '基礎年金番号通知書・年金手帳', en: 'Pension number notice (基礎年金番号通知書)' },
+    title: {
+      ja: '基礎年金番号通知書・年金手帳',
+      en: 'Pension number notice or book (基礎年金番号通知書・年金手帳)',
+    },
     guide: {
       ja: 'どちらか手元にあるものを用意します。なくした場合は年金事務所で再発行でき、マイナンバーで足りる職場もあるようです。',
       en: 'The notice or an old pension book will do. The pension office replaces a lost one, and some employers need only your My Number.',
