@@ -1,0 +1,61 @@
+import { describe, expect, it } from 'vitest';
+import { WORDINGS } from '@/constants/wording';
+import { dayOf, daysUntil, isDay, plusDays } from '@/lib/dates/day';
+import { describeDue, describeEraYear } from '@/lib/dates/describe';
+import { dayAfter, TODAY } from './support/builders';
+
+describe('calendar days', () => {
+  it('are tested away from UTC', () => {
+    const minutesBehindUtc: Record<string, number> = {
+      'Asia/Tokyo': -540,
+      'America/Los_Angeles': 480,
+    };
+    expect(new Date(2027, 0, 10).getTimezoneOffset()).toBe(minutesBehindUtc[process.env.TZ ?? '']);
+  });
+
+  it('are local at both ends of the day', () => {
+    expect([new Date(2027, 0, 10, 0, 0), new Date(2027, 0, 10, 23, 59)].map(dayOf)).toEqual([
+      TODAY,
+      TODAY,
+    ]);
+  });
+
+  it('count whole days through clock changes and a leap day', () => {
+    for (let days = -90; days < 500; days++) {
+      const day = dayAfter(TODAY, days);
+      expect([plusDays(TODAY, days), daysUntil(day, TODAY)]).toEqual([day, days]);
+    }
+  });
+
+  it('must exist', () => {
+    const texts = [
+      '2028-02-29',
+      '2027-02-29',
+      '2027-04-31',
+      '2027-13-01',
+      '2027-1-1',
+      '2027-01-10T00:00',
+      '',
+    ];
+    expect(texts.filter(isDay)).toEqual(['2028-02-29']);
+  });
+});
+
+describe('days in words', () => {
+  it('give the weekday, another year, and the days left until done', () => {
+    expect(describeDue({ dueDate: '2027-01-11', state: 'todo' }, WORDINGS.en, TODAY)).toBe(
+      'Mon 11 Jan · 1 day left',
+    );
+    expect(describeDue({ dueDate: '2026-12-31', state: 'done' }, WORDINGS.en, TODAY)).toBe(
+      'Thu 31 Dec 2026',
+    );
+  });
+
+  it('give the era year', () => {
+    expect(
+      ['2019-04-30', '2019-05-01', TODAY, '1926-12-24'].map((day) =>
+        describeEraYear(day, WORDINGS.en),
+      ),
+    ).toEqual(['Heisei 31', 'Reiwa 1', 'Reiwa 9', null]);
+  });
+});

@@ -1,0 +1,276 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { BLANK_FORM, formOf } from '@/lib/checklist/draft';
+import { ITEM_STATES } from '@/lib/model/choices';
+import type { Item } from '@/lib/model/records';
+import { planChecklist } from '@/lib/setup/plan';
+import { ENTITLEMENT_KEY, HEAD_KEY } from '@/store/keys';
+import { anyAnswers, anyDay, seeded } from './support/arbitraries';
+import { anItem, aPhoto, aRequest, dayAfter, present, TODAY } from './support/builders';
+import { aPhone, install, launch, type Phone, type RunningApp } from './support/phone';
+import { aBackup, phoneWith } from './support/saved';
+
+const titles = ({ store }: RunningApp): string[] =>
+  store.checklist
+    .get()
+    .items.map(({ title }) => title)
+    .sort();
+const keyEnding = ({ disk }: Phone, end: string): string =>
+  present([...disk.keys()].find((key) => key.endsWith(end)));
+const generations = ({ disk }: Phone): Set<string> =>
+  new Set([...disk.keys()].flatMap((key) => /^ndc:1:g:\w+/.exec(key) ?? []));
+const many = (length: number, fields?: Partial<Item>): Item[] =>
+  Array.from({ length }, () => anItem(fields));
+
+describe('a killed generation', () => {
+  it('leaves nothing for the next to inherit, and is swept', async () => {
+    const phone = await phoneWith([]);
+    const killed = await launch(phone);
+    killed.failAt(4, 'kill');
+    await killed.actions.restore(aBackup(many(5, { title: 'Ghost' })));
+    await killed.idle();
+    expect(generations(phone).size).toBe(2);
+
+    const app = await launch(phone);
+    expect(titles(app)).toEqual(['Own']);
+    expect(generations(phone).size).toBe(1);
+    await app.actions.restore(aBackup([anItem({ title: 'Real' })]));
+    expect(titles(await launch(phone))).toEqual(['Real']);
+  });
+});
+
+describe('a rejected write', () => {
+  it('is undone before the next good write can save it', async () => {
+    const phone = await phoneWith([]);
+    const app = await launch(phone);
+    app.failAt(0, 'full');
+    expect(await app.actions.cycleState('own')).toBeNull();
+    await app.idle();
+    app.heal();
+    expect(await app.actions.saveCategory('tax', 'Tax')).toBe(true);
+    expect((await launch(phone)).store.itemById('own')?.state).toBe('todo');
+  });
+
+  it('includes a record too large to read back', async () => {
+    const phone = await phoneWith([]);
+    const app = await launch(phone);
+    expect(
+      await app.actions.saveItem('big', {
+        ...BLANK_FORM,
+        title: 'Big',
+        notes: 'あ'.repeat(400_000),
+      }),
+    ).toBe(false);
+    expect(titles(await launch(phone))).toEqual(['Own']);
+  });
+});
+
+describe('a failed load', () => {
+  it('writes nothing, and Retry opens the data', async () => {
+    const app = install(await phoneWith([]));
+    app.readsFail = true;
+    await app.store.load();
+    await app.idle();
+    expect(app.store.loadState.get().phase).toBe('failed');
+    expect(app.writes).toEqual([]);
+    app.readsFail = false;
+    await app.store.load();
+    expect(titles(app)).toEqual(['Own']);
+  });
+
+  it.each(['{"gener', '{"generation":"missing"}'])(
+    'with the head %s is ended by Restore',
+    async (head) => {
+      const phone = await phoneWith([]);
+      phone.disk.set(HEAD_KEY, head);
+      const app = await launch(phone);
+      expect(app.store.loadState.get().phase).toBe('failed');
+      expect(app.writes).toEqual([]);
+      expect(await app.actions.restore(aBackup([anItem({ title: 'Back' })]))).toBe(true);
+      expect(app.store.loadState.get().phase).toBe('ready');
+      expect(titles(await launch(phone))).toEqual(['Back']);
+    },
+  );
+});
+
+describe('one unreadable record', () => {
+  it('is set aside with its photos, the rest open, and the user is told once', async () => {
+    const phone = await phoneWith([anItem({ title: 'Fine' })]);
+    phone.disk.set(keyEnding(phone, 'item:own'), '{"item":');
+    const app = await launch(phone);
+    expect(titles(app)).toEqual(['Fine']);
+    expect(app.store.loadState.get()).toMatchObject({ launch: { newlySetAside: 1 } });
+    await app.actions.changeTarget('2027-05-01', TODAY);
+    await app.idle();
+
+    expect((await launch(phone)).store.loadState.get()).toMatchObject({
+      launch: { newlySetAside: 0 },
+    });
+    expect(
+      [...phone.disk].filter(([key]) => key.includes('set-aside')).map(([, text]) => text),
+    ).toEqual(['{"item":']);
+    expect([...phone.photoFiles]).toEqual(['front.jpg']);
+  });
+
+  it('files items under Other when it held their category', async () => {
+    const phone = await phoneWith([]);
+    const app = await launch(phone);
+    await app.actions.saveCategory('tax', 'Tax');
+    await app.actions.saveItem('slip', { ...BLANK_FORM, title: 'Slip', categoryId: 'tax' });
+    phone.disk.set(keyEnding(phone, 'categories'), '[');
+    expect((await launch(phone)).store.itemById('slip')?.categoryId).toBe('other');
+  });
+
+  it('leaves an app that opens again, even if every record was unreadable', async () => {
+    const phone = await phoneWith([]);
+    for (const key of phone.disk.keys()) if (key !== HEAD_KEY) phone.disk.set(key, '?');
+    expect((await launch(phone)).store.loadState.get()).toMatchObject({
+      launch: { newlySetAside: 3 },
+    });
+    expect((await launch(phone)).store.loadState.get()).toMatchObject({
+      launch: { newlySetAside: 0 },
+    });
+  });
+});
+
+describe('everyday saving', () => {
+  it('makes three steps of three fast taps', async () => {
+    const { actions } = await launch(await phoneWith([]));
+    const steps = await Promise.all([1, 2, 3].map(() => actions.cycleState('own')));
+    expect(steps.map((item) => item?.state)).toEqual(['inProgress', 'done', 'todo']);
+  });
+
+  it('writes one key for a tap, of the same size in any list', async () => {
+    const sizesAt = async (count: number): Promise<(number | undefined)[]> => {
+      const app = await launch(await phoneWith(many(count)));
+      await app.actions.cycleState('own');
+      await app.idle();
+      return app.writes.map(({ value }) => value?.length);
+    };
+    const small = await sizesAt(5);
+    expect(small).toHaveLength(1);
+    expect(await sizesAt(1000)).toEqual(small);
+  });
+
+  it('reads back a list far larger than one row', async () => {
+    const app = await launch(await phoneWith(many(800, { notes: 'あ'.repeat(1000) })));
+    expect(titles(app)).toHaveLength(801);
+  });
+
+  it('never touches the purchase on restore', async () => {
+    const phone = await phoneWith([]);
+    await (await launch(phone)).actions.removeAds('token');
+    const app = await launch(phone);
+    await app.actions.restore(aBackup([]));
+    await app.idle();
+    expect(app.writes.map(({ key }) => key)).not.toContain(ENTITLEMENT_KEY);
+    expect((await launch(phone)).store.adsRemoved.get()).toBe(true);
+  });
+
+  it('keeps the photos of a wiped database and of a parked edit', async () => {
+    const wiped = { disk: new Map<string, string>(), photoFiles: new Set(['front.jpg']) };
+    await launch(wiped);
+    expect([...wiped.photoFiles]).toEqual(['front.jpg']);
+
+    const phone = await phoneWith([]);
+    const parkedEdit = {
+      itemId: 'new',
+      form: { ...BLANK_FORM, photos: [aPhoto('parked', 'new')] },
+    };
+    await (await launch(phone)).store.parkEdit(parkedEdit);
+    phone.photoFiles.add('parked.jpg').add('stray.jpg');
+    expect((await launch(phone)).store.loadState.get()).toMatchObject({ launch: { parkedEdit } });
+    expect([...phone.photoFiles]).toEqual(['front.jpg', 'parked.jpg']);
+  });
+});
+
+describe('random runs', () => {
+  type Row = Pick<Item, 'title' | 'state' | 'dueDate' | 'offsetDays' | 'templateKey'>;
+  const lines = (rows: readonly Row[]): string[] =>
+    rows
+      .map((row) => [row.title, row.state, row.dueDate, row.offsetDays, row.templateKey].join('|'))
+      .sort();
+  const anyStep = fc.record({
+    kind: fc.constantFrom(
+      'add',
+      'tap',
+      'tap',
+      'date',
+      'delete',
+      'rerun',
+      'shift',
+      'backup',
+      'restore',
+      'restart',
+    ),
+    pick: fc.nat(),
+    day: anyDay(0, 120),
+    answers: anyAnswers,
+    fails: fc.constantFrom(false, false, false, true),
+  });
+
+  it('agree with a simple model', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.array(anyStep, { minLength: 10, maxLength: 25 }), async (steps) => {
+        const phone = aPhone();
+        let app = await launch(phone);
+        let backup = aBackup([]);
+        let rows: Row[] = [];
+        await app.actions.restore(backup);
+
+        for (const [index, { kind, pick, day, answers, fails }] of steps.entries()) {
+          const { items } = app.store.checklist.get();
+          const item = items[pick % items.length];
+          const edited = (changes: Partial<Row>): Row[] =>
+            rows.map((row) => (row.title === item?.title ? { ...row, ...changes } : row));
+          let next = rows;
+          if (fails) app.failAt(0, 'full');
+
+          if (kind === 'add') {
+            const title = `Own ${index}`;
+            await app.actions.saveItem(title, { ...BLANK_FORM, title });
+            next = [...rows, anItem({ title })];
+          } else if (kind === 'tap' && item) {
+            await app.actions.cycleState(item.id);
+            next = edited({ state: ITEM_STATES[(ITEM_STATES.indexOf(item.state) + 1) % 3] });
+          } else if (kind === 'date' && item && item.dueDate !== day) {
+            await app.actions.saveItem(item.id, { ...formOf(item, []), dueDate: day });
+            next = edited({ dueDate: day, offsetDays: null });
+          } else if (kind === 'delete' && item) {
+            await app.actions.deleteItem(item.id);
+            next = rows.filter((row) => row.title !== item.title);
+          } else if (kind === 'rerun') {
+            await app.actions.finishSetup(aRequest(answers, { mode: 'replace' }));
+            const generated = planChecklist(answers, TODAY, 'en').map((planned): Row => {
+              const handSet = rows.find(
+                (row) => row.templateKey === planned.templateKey && row.offsetDays === null,
+              );
+              return { ...(handSet ?? planned), state: 'todo' };
+            });
+            next = [...rows.filter((row) => row.templateKey === null), ...generated];
+          } else if (kind === 'shift') {
+            await app.actions.changeTarget(day, TODAY);
+            next = rows.map((row) => {
+              if (row.offsetDays === null) return row;
+              const dueDate = dayAfter(day, -row.offsetDays);
+              return { ...row, dueDate: dueDate < TODAY ? TODAY : dueDate };
+            });
+          } else if (kind === 'backup') {
+            backup = aBackup([...items]);
+          } else if (kind === 'restore') {
+            await app.actions.restore(backup);
+            next = backup.items;
+          }
+
+          await app.idle();
+          app.heal();
+          if (!fails) rows = next;
+          if (kind === 'restart') app = await launch(phone);
+          expect(lines(app.store.checklist.get().items)).toEqual(lines(rows));
+        }
+        expect((await launch(phone)).store.checklist.get()).toEqual(app.store.checklist.get());
+      }),
+      seeded(60),
+    );
+  });
+});

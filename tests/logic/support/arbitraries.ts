@@ -1,0 +1,61 @@
+// Random inputs for property tests. The seed is fixed, so a failure repeats.
+import * as fc from 'fast-check';
+import {
+  CERTIFICATIONS,
+  EXTRAS,
+  GOALS,
+  ITEM_STATES,
+  SEEDED_CATEGORY_IDS,
+  STATUSES,
+  WORKPLACES,
+} from '@/lib/model/choices';
+import type { Answers } from '@/lib/setup/answers';
+import { SETUP_MODES } from '@/lib/setup/apply';
+import { CATALOGUE } from '@/lib/setup/catalogue';
+import { anItem, aRequest, dayAfter, TODAY } from './builders';
+
+export const seeded = (numRuns: number): { seed: number; numRuns: number } => ({
+  seed: 20270110,
+  numRuns,
+});
+
+export const anyDay = (min: number, max: number): fc.Arbitrary<string> =>
+  fc.integer({ min, max }).map((days) => dayAfter(TODAY, days));
+
+export const anyState = fc.constantFrom(...ITEM_STATES);
+
+export const anyAnswers: fc.Arbitrary<Answers> = fc.record(
+  {
+    goal: fc.constantFrom(...GOALS),
+    employmentStatus: fc.constantFrom(...STATUSES),
+    workplaceType: fc.constantFrom(...WORKPLACES),
+    certifications: fc.subarray([...CERTIFICATIONS]),
+    targetDate: anyDay(0, 200),
+    extras: fc.subarray([...EXTRAS]),
+  },
+  {
+    requiredKeys: ['goal', 'employmentStatus', 'workplaceType', 'certifications', 'targetDate'],
+    noNullPrototype: true,
+  },
+);
+
+export const anyRequest = fc
+  .tuple(
+    anyAnswers,
+    fc.constantFrom(...SETUP_MODES),
+    fc.subarray(
+      CATALOGUE.map(({ key }) => key),
+      { maxLength: 20 },
+    ),
+  )
+  .map(([answers, mode, unticked]) => aRequest(answers, { mode, unticked }));
+
+export const anyItem = fc
+  .record({
+    title: fc.constantFrom('履歴書', '健康診断書', '免許証のコピー', 'Health check'),
+    notes: fc.constantFrom('', '健診の予約', 'コピーを2部'),
+    state: anyState,
+    categoryId: fc.constantFrom(...SEEDED_CATEGORY_IDS),
+    dueDate: fc.option(anyDay(-2, 9)),
+  })
+  .map((fields) => anItem(fields));
