@@ -1,12 +1,19 @@
 // Android's Back button.
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, type NativeEventSubscription, Platform } from 'react-native';
 
 /** Takes the button over until the returned function is called. */
 export function interceptBack(onBack: () => void): () => void {
   if (Platform.OS !== 'android') return () => undefined;
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    onBack();
-    return true;
+  let subscription: NativeEventSubscription | undefined;
+  // The newest listener wins, and at launch the navigator adds its own just after its screens do.
+  const timer = setTimeout(() => {
+    subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
   });
-  return () => subscription.remove();
+  return () => {
+    clearTimeout(timer);
+    subscription?.remove();
+  };
 }
