@@ -7,11 +7,13 @@ import type { AdSlot } from './types';
 export function admobSlot(unitId: string): AdSlot {
   const hidden = observable(true);
   let isStarted = false;
+  let isStarting = false;
+  let requests = 0;
 
-  async function start(isWanted: () => boolean): Promise<void> {
+  async function start(): Promise<void> {
     await AdsConsent.requestInfoUpdate();
     // By now the user may be in setup or an editor, where no consent form may open.
-    if (!isWanted()) return;
+    if (requests === 0) return;
     const { canRequestAds } = await AdsConsent.loadAndShowConsentFormIfRequired();
     if (!canRequestAds) return;
     await mobileAds().initialize();
@@ -22,11 +24,17 @@ export function admobSlot(unitId: string): AdSlot {
   return {
     hidden,
     show() {
-      let isWanted = true;
+      requests += 1;
       if (isStarted) hidden.set(false);
-      else start(() => isWanted).catch(() => hidden.set(true));
+      else if (!isStarting) {
+        // One start at a time, or a change of tab could open a second consent form.
+        isStarting = true;
+        start()
+          .catch(() => hidden.set(true))
+          .finally(() => (isStarting = false));
+      }
       return () => {
-        isWanted = false;
+        requests -= 1;
       };
     },
     // It has no height until an ad loads, but would keep its height after a later failure.
