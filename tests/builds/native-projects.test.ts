@@ -123,3 +123,13 @@ test('a build with only some ad ids stops, and names the missing one', () => {
   onTestFinished(partial.remove);
   expect(partial.prebuild).toThrow('A build with ads also needs ADMOB_IOS_APP_ID.');
 });
+
+// Metro caches a file with its EXPO_PUBLIC values inlined, and does not notice when they change.
+test('builds with and without ad ids do not share Metro’s cache', () => {
+  const [withoutAds, withAds] = [{}, AD_IDS].map((adIds) => {
+    const copy = copyProject(adIds);
+    onTestFinished(copy.remove);
+    return copy.metroCacheVersion();
+  });
+  expect(withAds).not.toBe(withoutAds);
+});

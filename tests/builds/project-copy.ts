@@ -8,6 +8,7 @@ const ROOT = join(__dirname, '../..');
 const COPIED = [
   'package.json',
   'app.config.ts',
+  'metro.config.js',
   'react-native.config.js',
   'plugins',
   'assets',
@@ -25,6 +26,7 @@ export interface ProjectCopy {
   prebuild(): void;
   /** The packages that autolinking puts into the native app. */
   linked(platform: 'android' | 'ios'): string[];
+  metroCacheVersion(): string;
   read(path: string): string;
   remove(): void;
 }
@@ -43,13 +45,10 @@ export function copyProject(adIds: Partial<typeof AD_IDS> = {}): ProjectCopy {
     EXPO_NO_TELEMETRY: '1',
     CI: '1',
   };
+  const node = (...args: string[]): string =>
+    execFileSync(process.execPath, args, { cwd: folder, env, encoding: 'utf8', stdio: 'pipe' });
   const run = (tool: string, ...args: string[]): string =>
-    execFileSync(process.execPath, [join(ROOT, 'node_modules/expo/bin', tool), ...args], {
-      cwd: folder,
-      env,
-      encoding: 'utf8',
-      stdio: 'pipe',
-    });
+    node(join(ROOT, 'node_modules/expo/bin', tool), ...args);
 
   return {
     prebuild: () => void run('cli', 'prebuild', '--no-install'),
@@ -65,6 +64,7 @@ export function copyProject(adIds: Partial<typeof AD_IDS> = {}): ProjectCopy {
         ...Object.keys(ask('react-native-config', platform).dependencies),
       ];
     },
+    metroCacheVersion: () => node('--print', 'require("./metro.config").cacheVersion'),
     read: (path) => readFileSync(join(folder, path), 'utf8'),
     remove: () => rmSync(folder, { recursive: true, force: true }),
   };
