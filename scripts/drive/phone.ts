@@ -1,0 +1,63 @@
+// A browser page dressed as a phone, on a fixed day, and data to start it with.
+import type { BrowserContextOptions, Page } from '@playwright/test';
+import { withSeededCategories } from '@/lib/checklist/categories';
+import { BLANK_FORM, itemFromForm } from '@/lib/checklist/draft';
+import type { Checklist } from '@/lib/model/checklist';
+import type { Language } from '@/lib/model/choices';
+import type { Item, Profile } from '@/lib/model/records';
+import { HEAD_KEY } from '@/store/keys';
+import { encodeChecklist } from '@/store/records';
+
+export const TODAY = '2027-01-06';
+export const NOW = `${TODAY}T00:00:00.000Z`;
+
+export const PHONE: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'Asia/Tokyo',
+  permissions: ['clipboard-read', 'clipboard-write'],
+};
+
+export const LOCALES: Record<Language, string> = { en: 'en-US', ja: 'ja-JP' };
+
+const PROFILE: Profile = {
+  goal: 'jobChange',
+  employmentStatus: 'employed',
+  workplaceType: 'hospital',
+  certifications: ['RN'],
+  targetDate: '2027-03-07',
+  createdAt: NOW,
+  updatedAt: NOW,
+};
+
+export function checklistOf(items: readonly Partial<Item>[], language: Language = 'en'): Checklist {
+  return {
+    profile: PROFILE,
+    categories: withSeededCategories([], language),
+    items: items.map((fields, index) => ({
+      ...itemFromForm(`item-${index}`, BLANK_FORM, undefined, NOW),
+      ...fields,
+    })),
+    photos: [],
+  };
+}
+
+/** Saves a checklist as the app would, from a page of the same origin that is not the app. */
+export async function seed(page: Page, checklist: Checklist): Promise<void> {
+  const generation = 'seeded00';
+  const entries: [string, string][] = [
+    ...encodeChecklist(checklist, generation),
+    [HEAD_KEY, JSON.stringify({ generation })],
+  ];
+  await page.goto('/metadata.json');
+  await page.evaluate((all) => {
+    localStorage.clear();
+    for (const [key, value] of all) localStorage.setItem(key, value);
+  }, entries);
+}
+
+export async function launch(page: Page, checklist?: Checklist): Promise<void> {
+  await page.clock.setSystemTime(NOW);
+  if (checklist) await seed(page, checklist);
+  await page.goto('/');
+}

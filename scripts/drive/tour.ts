@@ -1,0 +1,122 @@
+// Walks through every screen from a fresh install, stopping at each. For tests and pictures.
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { type Wording, WORDINGS } from '@/constants/wording';
+import type { Language } from '@/lib/model/choices';
+import {
+  button,
+  checkbox,
+  chooseFile,
+  jsonFile,
+  menuRow,
+  openTab,
+  radio,
+  rows,
+  textbox,
+} from './controls';
+
+type Stop = (name: string) => Promise<void>;
+
+async function tourSetup(page: Page, { setup, ...words }: Wording, stop: Stop): Promise<void> {
+  const answers = {
+    goal: radio(page, words.goals.jobChange.name),
+    status: radio(page, words.statuses.employed.name),
+    workplace: radio(page, words.workplaces.hospital.name),
+    certifications: checkbox(page, words.certifications.RN.name),
+    date: radio(page, setup.inDays(60)),
+  };
+  for (const [question, answer] of Object.entries(answers)) {
+    await answer.click();
+    await stop(`setup-${question}`);
+    await button(page, setup.next).click();
+  }
+  await button(page, setup.finish).waitFor();
+  await stop('setup-review');
+  await page.getByRole('checkbox').nth(4).click();
+  await stop('setup-preview');
+  await page.getByRole('checkbox').nth(4).click();
+  await button(page, setup.finish).click();
+}
+
+async function tourChecklist(page: Page, words: Wording, stop: Stop): Promise<void> {
+  await openTab(page, words.tabs.Documents);
+  for (const row of [1, 2, 2]) await page.getByTestId('item-state').nth(row).click();
+  await stop('documents');
+  await textbox(page, words.documents.search).fill('しょうめい');
+  await checkbox(page, words.states.todo).click();
+  await stop('documents-search');
+  await textbox(page, words.documents.search).fill('パスポート');
+  await stop('documents-no-matches');
+  await button(page, words.documents.clearFilters).click();
+
+  await rows(page).first().click();
+  await button(page, words.common.save).waitFor();
+  await stop('editor');
+  await button(page, words.extract.title).click();
+  await textbox(page, words.extract.text).fill('令和9年1月8日まで 免許番号 123456');
+  await stop('paste');
+  await button(page, words.extract.apply).click();
+  const buffer = readFileSync('assets/icon.png');
+  await chooseFile(page, button(page, words.photos.library), {
+    name: 'a.png',
+    mimeType: 'image/png',
+    buffer,
+  });
+  await button(page, words.photos.numbered(1)).click();
+  await stop('photo');
+  await button(page, words.common.close).click();
+  await stop('editor-photos');
+  await button(page, words.common.save).click();
+  await openTab(page, words.tabs.Deadlines);
+  await stop('deadlines');
+}
+
+async function tourSettings(page: Page, words: Wording, stop: Stop): Promise<void> {
+  await openTab(page, words.tabs.Settings);
+  await stop('settings');
+  const pages = {
+    target: words.target.title,
+    categories: words.categories.title,
+    purchase: words.purchase.title,
+  };
+  for (const [name, label] of Object.entries(pages)) {
+    await menuRow(page, label).click();
+    await stop(name);
+    await button(page, words.common.back).click();
+  }
+  await chooseFile(page, button(page, words.restore.action), jsonFile('{'));
+  await page.getByRole('dialog').waitFor();
+  await stop('bad-restore');
+  await button(page, words.common.close).click();
+
+  await button(page, words.settings.rerun).click();
+  for (const step of [1, 2, 3, 4, 5]) {
+    await page.getByText(words.setup.step(step, 5)).waitFor();
+    if (step === 2) await radio(page, words.statuses.notWorking.name).click();
+    await button(page, words.setup.next).click();
+  }
+  await radio(page, words.setup.modes.replace.name).click();
+  await stop('rerun');
+  await page.getByText(words.setup.fates.removed, { exact: true }).nth(1).scrollIntoViewIfNeeded();
+  await stop('rerun-preview');
+  await button(page, words.setup.finish).click();
+  await page.getByRole('dialog').waitFor();
+  await stop('rerun-confirm');
+}
+
+export async function tour(page: Page, language: Language, stop: Stop): Promise<void> {
+  const words = WORDINGS[language];
+  await button(page, words.setup.close).click();
+  await stop('home-empty');
+  await openTab(page, words.tabs.Documents);
+  await stop('documents-empty');
+  await button(page, words.home.startSetup).click();
+  await tourSetup(page, words, stop);
+  await tourChecklist(page, words, stop);
+  await openTab(page, words.tabs.Home);
+  await stop('home');
+  await button(page, words.summary.screenTitle).click();
+  await stop('export');
+  await button(page, words.common.back).click();
+  await tourSettings(page, words, stop);
+}

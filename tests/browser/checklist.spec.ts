@@ -1,0 +1,103 @@
+import { expect, type Page, test } from '@playwright/test';
+import { button, checkbox, dateBox, openTab, rows, textbox } from '@/scripts/drive/controls';
+import { inDays, openDocuments, row, setUpJobChange, text } from './support';
+
+const search = (page: Page) => textbox(page, 'Search titles and notes');
+const papers = (count: number) =>
+  Array.from({ length: count }, (_, index) => ({
+    title: `Paper ${index}.`,
+    dueDate: inDays(index),
+  }));
+
+async function swipeLeft(page: Page, title: string) {
+  const box = (await row(page, title).boundingBox())!;
+  const y = box.y + box.height / 2;
+  await page.mouse.move(box.x + 300, y);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 100, y, { steps: 20 });
+  await page.mouse.up();
+}
+
+test('five whole rows fit under the controls', async ({ page }) => {
+  await setUpJobChange(page);
+  await openTab(page, 'Documents');
+  await expect(row(page, 'RN license')).toBeInViewport({ ratio: 1 });
+  await expect(text(page, 'Identity').first()).toBeInViewport();
+});
+
+test('composing Japanese filters the list and keeps the field as it is', async ({ page }) => {
+  await openDocuments(page, [
+    { title: '履歴書' },
+    { title: '健康診断書', notes: '総務の窓口で受け取る' },
+  ]);
+  await search(page).focus();
+  const ime = await page.context().newCDPSession(page);
+  for (const typed of ['り', 'りｒ', 'りれ', 'りれｋ', 'りれき']) {
+    await ime.send('Input.imeSetComposition', {
+      text: typed,
+      selectionStart: typed.length,
+      selectionEnd: typed.length,
+    });
+    await expect(search(page)).toHaveValue(typed);
+    await expect(rows(page)).toHaveText([/履歴書/]);
+  }
+  await expect(page.getByTestId('search-hit')).toHaveText('履歴');
+  await ime.send('Input.insertText', { text: '窓口' });
+  await expect(search(page)).toHaveValue('窓口');
+  await expect(search(page)).toBeFocused();
+  await expect(rows(page)).toHaveText([/健康診断書総務の窓口で受け取る/]);
+});
+
+test('a swipe offers Done and Delete, and does not open the editor', async ({ page }) => {
+  await openDocuments(page, [{ title: 'Resume' }, { title: 'Stamp' }]);
+  await swipeLeft(page, 'Resume');
+  await button(page, 'Done').click();
+  await expect(button(page, 'Resume: Done')).toBeVisible();
+  await expect(button(page, 'Done')).toHaveCount(0);
+  await swipeLeft(page, 'Stamp');
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(rows(page)).toHaveText([/Resume/]);
+});
+
+test('three fast taps make three steps, and the row stays under the thumb', async ({ page }) => {
+  await openDocuments(page, papers(5));
+  await checkbox(page, 'To do').click();
+  const icon = row(page, 'Paper 2.').getByTestId('item-state');
+  const before = await icon.boundingBox();
+  await icon.click({ clickCount: 3 });
+  await button(page, 'Undo').click();
+  await expect(icon).toHaveAccessibleName('Paper 2.: Done');
+  expect(await icon.boundingBox()).toEqual(before);
+});
+
+test('query, chips and scroll position survive a visit to the editor', async ({ page }) => {
+  await openDocuments(page, papers(300));
+  await search(page).fill('paper');
+  await checkbox(page, 'To do').click();
+  const target = row(page, 'Paper 60.');
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(target).toBeInViewport({ ratio: 1, timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await target.hover();
+  const before = await target.boundingBox();
+
+  await target.click();
+  await textbox(page, 'License number').fill('12345');
+  await button(page, 'Save').click();
+  await expect(search(page)).toHaveValue('paper');
+  await expect(checkbox(page, 'To do')).toBeChecked();
+  await expect(target.getByRole('img')).toBeVisible();
+  expect(await target.boundingBox()).toEqual(before);
+  expect(await rows(page).count()).toBeLessThan(80);
+});
+
+test('a half-typed date is refused, not saved as no date', async ({ page }) => {
+  await openDocuments(page, [{ title: 'Resume', dueDate: inDays(9) }]);
+  await row(page, 'Resume').click();
+  await dateBox(page).press('Backspace');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Enter a complete, real date');
+});
