@@ -41,6 +41,8 @@ export function ExportScreen({ navigation }: RouteProps<'Export'>): ReactElement
   return (
     <Page hasList header={header} footer={footer}>
       <LongList
+        // Its rows take no focus, so the list itself does, to scroll by keyboard.
+        tabIndex={0}
         data={lines}
         keyExtractor={(_line, index) => String(index)}
         renderItem={({ item }) => <SummaryRow line={item} />}

@@ -7,8 +7,11 @@ import { useItem } from '@/hooks/use-checklist';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { usePart } from '@/hooks/use-readable';
 import { useToday } from '@/hooks/use-today';
+import { useWording } from '@/hooks/use-wording';
 import { highlightsOf } from '@/lib/checklist/highlight';
+import type { Item } from '@/lib/model/records';
 import { ItemCard } from './ItemCard';
+import { ItemHeading } from './ItemHeading';
 import { SwipeActions } from './SwipeActions';
 
 interface Props {
@@ -16,13 +19,24 @@ interface Props {
   onOpen: (itemId: string) => void;
 }
 
-function LiveCard({ itemId, onOpen }: Props): ReactElement | null {
-  const { finder, wording } = useRuntime();
-  const item = useItem(itemId);
-  const today = useToday();
-  const matchers = usePart(finder.listing, (listing) =>
+/** The only part of a row that a keystroke redraws. */
+function FoundHeading({ item }: { item: Item }): ReactElement {
+  const matchers = usePart(useRuntime().finder.listing, (listing) =>
     listing.matchers.length > 0 ? listing.matchers : null,
   );
+  return (
+    <ItemHeading item={item} highlights={matchers ? highlightsOf(item, matchers) : undefined} />
+  );
+}
+
+function LiveCard({
+  itemId,
+  onOpen,
+  isSwiped,
+}: Props & { isSwiped: boolean }): ReactElement | null {
+  const wording = useWording();
+  const item = useItem(itemId);
+  const today = useToday();
   const { cycle, markDone, remove } = useItemActions(itemId);
   if (!item) return null;
 
@@ -30,9 +44,10 @@ function LiveCard({ itemId, onOpen }: Props): ReactElement | null {
     <ItemCard
       item={item}
       today={today}
-      highlights={matchers ? highlightsOf(item, matchers) : undefined}
-      onOpen={() => onOpen(itemId)}
-      onCycle={cycle}
+      heading={<FoundHeading item={item} />}
+      // In a browser, letting go of a swipe also clicks what it started on.
+      onOpen={() => isSwiped || onOpen(itemId)}
+      onCycle={() => isSwiped || cycle()}
       accessibilityActions={[
         { name: 'done', label: wording.states.done },
         { name: 'delete', label: wording.common.delete },
@@ -48,7 +63,7 @@ export const DocumentRow = memo(function DocumentRow(props: Props): ReactElement
   return (
     <View style={styles.row}>
       <SwipeActions itemId={props.itemId}>
-        <LiveCard {...props} />
+        {(isSwiped) => <LiveCard {...props} isSwiped={isSwiped} />}
       </SwipeActions>
     </View>
   );

@@ -1,23 +1,22 @@
 // One item as a row. Where `onCycle` is given, its icon is a button of its own.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { Panel } from '@/components/ui/Panel';
 import { Touch, type TouchProps } from '@/components/ui/Touch';
-import { COLOR, SIZE, SPACE } from '@/constants/tokens';
+import { SIZE, SPACE } from '@/constants/tokens';
 import { useWording } from '@/hooks/use-wording';
-import type { Highlights } from '@/lib/checklist/highlight';
 import { NEXT_STATE } from '@/lib/checklist/progress';
 import type { Day } from '@/lib/dates/day';
 import type { Item } from '@/lib/model/records';
 import { ItemDetails } from './ItemDetails';
-import { MarkedText } from './MarkedText';
+import { ItemHeading } from './ItemHeading';
 import { STATE_LOOKS, StateIcon } from './StateIcon';
 
 interface Props extends Pick<TouchProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   item: Item;
   today: Day;
-  highlights?: Highlights;
+  /** In place of the plain title. */
+  heading?: ReactElement;
   onOpen: () => void;
   onCycle?: () => void;
 }
@@ -25,7 +24,7 @@ interface Props extends Pick<TouchProps, 'accessibilityActions' | 'onAccessibili
 export function ItemCard({
   item,
   today,
-  highlights,
+  heading,
   onOpen,
   onCycle,
   ...readerActions
@@ -56,14 +55,7 @@ export function ItemCard({
           </View>
         )}
         <View style={styles.text}>
-          <AppText variant="rowTitle" color={state === 'done' ? COLOR.muted : COLOR.ink}>
-            {highlights ? <MarkedText runs={highlights.title} /> : title}
-          </AppText>
-          {highlights?.notes && (
-            <AppText variant="caption" color={COLOR.secondary}>
-              <MarkedText runs={highlights.notes} />
-            </AppText>
-          )}
+          {heading ?? <ItemHeading item={item} />}
           <ItemDetails item={item} today={today} />
         </View>
       </Touch>

@@ -35,7 +35,7 @@ export const ItemDetails = memo(function ItemDetails({
   const held = [
     { icon: 'image-outline', label: marks.photos, isHeld: item.photoIds.length > 0 },
     { icon: 'reader-outline', label: marks.notes, isHeld: item.notes !== '' },
-    { icon: 'id-card-outline', label: marks.number, isHeld: Boolean(item.licenseNumber) },
+    { icon: 'card-outline', label: marks.number, isHeld: Boolean(item.licenseNumber) },
   ] as const;
 
   return (

@@ -1,6 +1,6 @@
 // Reveals Done and Delete behind a row that is swiped left.
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -9,13 +9,12 @@ import { COLOR, RADIUS, SIZE, SPACE, TONE } from '@/constants/tokens';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { useWording } from '@/hooks/use-wording';
 
-export function SwipeActions({
-  itemId,
-  children,
-}: {
+interface Props {
   itemId: string;
-  children: ReactNode;
-}): ReactElement {
+  children: (isSwiped: boolean) => ReactNode;
+}
+
+export function SwipeActions({ itemId, children }: Props): ReactElement {
   const { states, common } = useWording();
   const { markDone, remove } = useItemActions(itemId);
   const swipeable = useRef<SwipeableMethods>(null);
@@ -57,15 +56,7 @@ export function SwipeActions({
       onSwipeableOpenStartDrag={() => setOpen(true)}
       onSwipeableClose={() => setOpen(false)}
     >
-      {children}
-      {isOpen && (
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={close}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {children(isOpen)}
     </Swipeable>
   );
 }

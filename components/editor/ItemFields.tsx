@@ -35,7 +35,13 @@ export function ItemFields({ form: { control, setValue }, saved, today }: Props)
 
   return (
     <>
-      <TextField control={control} name="title" label={editor.title} limit={MAX_LENGTH.title} />
+      <TextField
+        control={control}
+        name="title"
+        label={editor.title}
+        limit={MAX_LENGTH.title}
+        wraps
+      />
       {saved && <GuideCard item={saved} today={today} />}
       <Field label={editor.state}>
         <ChipPicker

@@ -18,7 +18,7 @@ interface Props {
 export function Field({ label, aside, hint, error, children }: Props): ReactElement {
   return (
     <Stack gap="sm">
-      <Stack across gap="sm" style={styles.heading}>
+      <Stack across wrap gap="sm" style={styles.heading}>
         <AppText bold>{label}</AppText>
         {aside}
       </Stack>

@@ -7,7 +7,7 @@ export type LongListHandle<T> = FlatList<T>;
 
 interface Props<T> extends Pick<
   FlatListProps<T>,
-  'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent' | 'ListHeaderComponent'
+  'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent' | 'tabIndex'
 > {
   ref?: Ref<LongListHandle<T>>;
 }
@@ -15,7 +15,7 @@ interface Props<T> extends Pick<
 export function LongList<T>(props: Props<T>): ReactElement {
   return (
     <FlatList
-      windowSize={5}
+      windowSize={3}
       // On Android, clipping has crashed as the rows change.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

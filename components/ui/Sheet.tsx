@@ -49,6 +49,8 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           snapPoints={SNAP_POINTS}
           enableDynamicSizing={false}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           // Otherwise a screen reader sees one slider, and none of the content.
           accessible={false}

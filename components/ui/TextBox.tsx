@@ -1,7 +1,7 @@
 // A text input that leaves Japanese composition alone: no `value`, and no `maxLength`.
 import type { ReactElement, Ref } from 'react';
 import { useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { COLOR, SIZE, SPACE } from '@/constants/tokens';
 import { INPUT_BOX, INPUT_TEXT, INVALID_BOX } from './Field';
 
@@ -11,12 +11,15 @@ export interface TextBoxProps extends Omit<TextInputProps, 'value' | 'defaultVal
   /** Read once. To put other text in the box, give it a new `key`. */
   initialText: string;
   isInvalid?: boolean;
+  /** One line of text that grows downward, so that a long one can be read whole. */
+  wraps?: boolean;
 }
 
 export function TextBox({
   label,
   initialText,
   isInvalid,
+  wraps,
   style,
   ...props
 }: TextBoxProps): ReactElement {
@@ -26,7 +29,14 @@ export function TextBox({
       aria-label={label}
       defaultValue={defaultValue}
       placeholderTextColor={COLOR.muted}
-      style={[styles.box, props.multiline && styles.area, isInvalid && INVALID_BOX, style]}
+      style={[
+        styles.box,
+        wraps && styles.wrapping,
+        props.multiline && styles.area,
+        isInvalid && INVALID_BOX,
+        style,
+      ]}
+      {...(wraps && { multiline: true, blurOnSubmit: true })}
       {...props}
     />
   );
@@ -34,5 +44,6 @@ export function TextBox({
 
 const styles = StyleSheet.create({
   box: { ...INPUT_BOX, ...INPUT_TEXT },
+  wrapping: { paddingVertical: SPACE.lg, ...Platform.select({ web: { fieldSizing: 'content' } }) },
   area: { minHeight: SIZE.textArea, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 });

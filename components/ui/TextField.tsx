@@ -43,7 +43,7 @@ export function TextField<Form extends FieldValues>({
       <TextBox
         ref={ref}
         initialText={text}
-        onChangeText={onChange}
+        onChangeText={(typed) => onChange(props.multiline ? typed : typed.replace(/[\r\n]+/g, ' '))}
         isInvalid={error !== undefined}
         {...props}
       />

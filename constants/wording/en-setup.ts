@@ -128,13 +128,16 @@ export const enSetup = {
     replaceTitle: 'Replace generated items?',
     replaceBody: ({ progress, items, photos, notes, numbers }: SetupLosses): string =>
       [
-        `Progress is cleared on ${count(progress, 'item')}.`,
-        items > 0 &&
-          `${count(items, 'item')} will be removed, with ${count(photos, 'photo')}, ${count(notes, 'note')} and ${count(numbers, 'license number')}.`,
-        'Items that stay get their standard title and category back, and keep their photos, notes, numbers and dates set by hand. Your own items are not touched.',
+        progress > 0 && `Progress is cleared on ${count(progress, 'item')}.`,
+        items > 0 && `${count(items, 'item')} will be removed.`,
+        photos > 0 && `${count(photos, 'photo')} will be deleted.`,
+        notes > 0 && `${count(notes, 'note')} will be deleted.`,
+        numbers > 0 && `${count(numbers, 'license number')} will be deleted.`,
+        '\nItems that stay get their standard title and category back, and keep their photos, notes, numbers and dates set by hand. Your own items are not touched.',
       ]
         .filter(Boolean)
-        .join('\n\n'),
+        .join('\n')
+        .trim(),
     replace: 'Replace',
   },
 };

@@ -122,13 +122,16 @@ export const jaSetup: typeof enSetup = {
     replaceTitle: '項目を作り直しますか？',
     replaceBody: ({ progress, items, photos, notes, numbers }) =>
       [
-        `${progress}件の進み具合がリセットされます。`,
-        items > 0 &&
-          `${items}件の項目が、写真${photos}枚、メモ${notes}件、免許番号${numbers}件とともに削除されます。`,
-        '残る項目は名前とカテゴリが元に戻り、写真、メモ、番号、手動で決めた期限は引き継がれます。自分で追加した項目は変わりません。',
+        progress > 0 && `${progress}件の進み具合がリセットされます。`,
+        items > 0 && `${items}件の項目が削除されます。`,
+        photos > 0 && `写真${photos}枚が削除されます。`,
+        notes > 0 && `メモ${notes}件が削除されます。`,
+        numbers > 0 && `免許番号${numbers}件が削除されます。`,
+        '\n残る項目は名前とカテゴリが元に戻り、写真、メモ、番号、手動で決めた期限は引き継がれます。自分で追加した項目は変わりません。',
       ]
         .filter(Boolean)
-        .join('\n\n'),
+        .join('\n')
+        .trim(),
     replace: '作り直す',
   },
 };

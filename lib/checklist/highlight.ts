@@ -20,7 +20,8 @@ function spansIn(text: string, matchers: readonly WordMatcher[]): Span[] {
   const folded = fold(text);
   const spans: Span[] = [];
   for (const matcher of matchers) {
-    for (let span = matcher(folded); span; span = matcher(folded, span.end)) spans.push(span);
+    for (let span = matcher.find(folded); span; span = matcher.find(folded, span.end))
+      spans.push(span);
   }
   return unfoldSpans(text, spans).sort((a, b) => a.start - b.start);
 }
@@ -63,7 +64,7 @@ export function highlightsOf(
   matchers: readonly WordMatcher[],
 ): Highlights {
   const foldedTitle = fold(title);
-  const onlyInNotes = matchers.filter((matcher) => !matcher(foldedTitle));
+  const onlyInNotes = matchers.filter((matcher) => !matcher.test(foldedTitle));
   return {
     title: runsOf(title, spansIn(title, matchers)),
     notes: onlyInNotes.length > 0 ? fragmentOf(notes, onlyInNotes) : null,

@@ -25,13 +25,32 @@ export interface SearchResult {
   matchers: readonly WordMatcher[];
 }
 
+/** One word of a query, and the items left after it and the words before it. */
+interface Stage {
+  matcher: WordMatcher;
+  hits: readonly Item[];
+}
+
+// A keystroke mostly adds to the last query, whose hits are then all that needs searching.
+const lastStages = new WeakMap<readonly Item[], Stage[]>();
+
 function searchAsTyped(items: readonly Item[], query: string): SearchResult {
-  const matchers = [...new Set(fold(query).match(/\S+/g))].map(matcherFor);
-  const hits = matchers.reduce(
-    (left, matcher) => left.filter((item) => matcher(foldedText(item))),
-    items,
-  );
-  return { hits, matchers };
+  let reusable = lastStages.get(items) ?? [];
+  let hits = items;
+  const stages = [...new Set(fold(query).match(/\S+/g))].map((word, index): Stage => {
+    const last = reusable[index];
+    if (last?.matcher.word === word) {
+      hits = last.hits;
+      return last;
+    }
+    reusable = [];
+    const matcher = matcherFor(word);
+    const narrowsLast = last && word.startsWith(last.matcher.word) && !matcher.hasSynonym;
+    hits = (narrowsLast ? last.hits : hits).filter((item) => matcher.test(foldedText(item)));
+    return { matcher, hits };
+  });
+  lastStages.set(items, stages);
+  return { hits, matchers: stages.map((stage) => stage.matcher) };
 }
 
 export function search(items: readonly Item[], query: string): SearchResult {

@@ -16,6 +16,7 @@ interface Spelling {
 interface Step {
   text: string;
   next: number;
+  isSynonym?: boolean;
 }
 
 function indexSpellings(): Map<string, Spelling[]> {
@@ -43,18 +44,38 @@ function stepsFrom(word: string, position: number): Step[] {
       ({ typed, enough }) =>
         rest.startsWith(typed) || (rest.length >= enough && typed.startsWith(rest)),
     )
-    .map(({ typed, written }) => ({ text: written, next: position + typed.length }))
+    .map(({ typed, written, enough }) => ({
+      text: written,
+      next: position + typed.length,
+      isSynonym: enough > 1,
+    }))
     .sort((a, b) => b.text.length - a.text.length);
   return [...spelled, { text: rest.charAt(0), next: position + 1 }];
 }
 
 const escapeRegExp = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-export type WordMatcher = (foldedText: string, from?: number) => Span | null;
+export interface WordMatcher {
+  word: string;
+  /** A synonym can find what a shorter start of the same word did not. */
+  hasSynonym: boolean;
+  find(foldedText: string, from?: number): Span | null;
+  test(foldedText: string): boolean;
+}
 
 export function matcherFor(word: string): WordMatcher {
   const steps = word.split('').map((_, position) => stepsFrom(word, position));
+  const find = finderFor(steps);
+  const isLiteral = steps.every((choices) => choices.length === 1);
+  return {
+    word,
+    hasSynonym: steps.flat().some((step) => step.isSynonym),
+    find,
+    test: (text) => text.includes(word) || (!isLiteral && find(text) !== null),
+  };
+}
 
+function finderFor(steps: readonly Step[][]): WordMatcher['find'] {
   // The regex engine skips to likely starts; looking two steps ahead rules out most false ones.
   const opening = (position: number, depth: number): string => {
     const choices = depth === 0 ? undefined : steps[position];
@@ -69,7 +90,7 @@ export function matcherFor(word: string): WordMatcher {
   const endOfMatch = (text: string, at: number, position: number): number => {
     const choices = steps[position];
     if (!choices) return at;
-    const place = at * word.length + position;
+    const place = at * steps.length + position;
     if (deadEnds?.has(place)) return -1;
     for (const step of choices) {
       const end = text.startsWith(step.text, at)

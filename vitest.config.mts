@@ -7,7 +7,7 @@ const logicIn = (name: string, TZ: string) => ({
 });
 
 export default defineConfig({
-  resolve: { alias: { '@': __dirname } },
+  resolve: { alias: { '@': import.meta.dirname } },
   test: {
     testTimeout: 120_000,
     projects: [
