@@ -1,4 +1,5 @@
 // One photo, full screen.
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +27,7 @@ export function PhotoViewer({ photo, onDelete, onClose }: Props): ReactElement {
       aria-label={photos.title}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <Stack across wrap gap="sm" style={styles.bar}>
           <IconButton icon="close" label={common.close} onPress={onClose} />
