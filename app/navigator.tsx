@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Dock } from '@/components/shell/Dock';
+import { TabScene } from '@/components/shell/TabScene';
 import { useWording } from '@/hooks/use-wording';
 import type { Launch } from '@/store/store';
 import { CategoriesScreen } from './categories';
@@ -27,7 +28,11 @@ const gallery = __DEV__ ? (require('./gallery') as typeof import('./gallery')) :
 
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <Dock {...props} />}>
+    <Tab.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <Dock {...props} />}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Documents" component={DocumentsScreen} />
       <Tab.Screen name="Deadlines" component={DeadlinesScreen} />

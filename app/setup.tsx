@@ -6,6 +6,7 @@ import { SetupHeader } from '@/components/setup/SetupHeader';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { useExclusive } from '@/hooks/use-exclusive';
+import { useJustAppeared } from '@/hooks/use-just-appeared';
 import { useSetupForm } from '@/hooks/use-setup-form';
 import { useSetupReview } from '@/hooks/use-setup-review';
 import { useToday } from '@/hooks/use-today';
@@ -18,6 +19,8 @@ export function SetupScreen({ navigation }: RouteProps<'Setup'>): ReactElement {
   const form = useSetupForm(navigation.goBack);
   const review = useSetupReview(form.completeAnswers);
   const { isBusy, run } = useExclusive();
+  // Finish appears where Next was, and a double tap on Next must not skip the review.
+  const hasJustAppeared = useJustAppeared(review !== null);
 
   async function finish(): Promise<void> {
     if ((await form.validate()) && (await review?.finish()))
@@ -30,7 +33,7 @@ export function SetupScreen({ navigation }: RouteProps<'Setup'>): ReactElement {
       <Button
         grow
         label={review ? setup.finish : setup.next}
-        disabled={isBusy}
+        disabled={isBusy || hasJustAppeared}
         onPress={review ? () => run(finish) : form.next}
       />
     </>

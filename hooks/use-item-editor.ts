@@ -33,12 +33,7 @@ export interface ItemEditor {
   remove(): void;
 }
 
-export function useItemEditor({
-  itemId: givenId,
-  prefill,
-  fromList,
-  resumed,
-}: EditorRequest): ItemEditor {
+export function useItemEditor({ itemId: givenId, prefill, fromList }: EditorRequest): ItemEditor {
   const { store, actions, finder, feedback, wording } = useRuntime();
   const navigation = useNavigation();
   const [itemId] = useState(() => givenId ?? newId());
@@ -55,8 +50,9 @@ export function useItemEditor({
   const isSettled = useRef(false);
   const { editor, documents } = wording;
 
-  // A resumed edit starts out with unsaved changes.
-  usePreventRemove(form.formState.isDirty || resumed === true, async ({ data }) => {
+  // A resumed edit, and one made from pasted text, start out with unsaved changes.
+  const startsUnsaved = prefill !== undefined && !fromList;
+  usePreventRemove(form.formState.isDirty || startsUnsaved, async ({ data }) => {
     const question = {
       title: editor.discardTitle,
       body: editor.discardBody,

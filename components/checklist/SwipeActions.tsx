@@ -1,5 +1,5 @@
 // Reveals Done and Delete behind a row that is swiped left.
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,14 @@ import { Touch } from '@/components/ui/Touch';
 import { COLOR, RADIUS, SIZE, SPACE, TONE } from '@/constants/tokens';
 import { useItemActions } from '@/hooks/use-item-actions';
 import { useWording } from '@/hooks/use-wording';
+
+/** Only one row is open at a time, so that it is clear whose buttons these are. */
+let openRow: RefObject<SwipeableMethods | null> | undefined;
+
+function takeTurn(row: RefObject<SwipeableMethods | null>): void {
+  if (openRow !== row) openRow?.current?.close();
+  openRow = row;
+}
 
 interface Props {
   itemId: string;
@@ -53,7 +61,10 @@ export function SwipeActions({ itemId, children }: Props): ReactElement {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderButtons}
-      onSwipeableOpenStartDrag={() => setOpen(true)}
+      onSwipeableOpenStartDrag={() => {
+        takeTurn(swipeable);
+        setOpen(true);
+      }}
       onSwipeableClose={() => setOpen(false)}
     >
       {children(isOpen)}

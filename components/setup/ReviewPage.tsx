@@ -37,6 +37,9 @@ export function ReviewPage({ form, review, today }: Props): ReactElement {
     <>
       <Prompt question={setup.reviewTitle} why={setup.reviewWhy(preview.total)} />
       <Notice tone="blue" text={disclaimer.body} />
+      {preview.startingToday > 0 && (
+        <Notice tone="amber" text={setup.startingToday(preview.startingToday)} />
+      )}
       <AnswerSummary answers={answers} onChange={form.revisit} />
       {hasItems && (
         <Section title={setup.modeTitle}>
@@ -56,9 +59,6 @@ export function ReviewPage({ form, review, today }: Props): ReactElement {
       <Section title={setup.papersTitle}>
         {assumesRN(answers) && <Notice tone="blue" text={setup.assumesRN} />}
         {hasOnlyLicenses(answers) && <Notice tone="blue" text={setup.licenseNeverExpires} />}
-        {preview.startingToday > 0 && (
-          <Notice tone="amber" text={setup.startingToday(preview.startingToday)} />
-        )}
         {groups.map(({ category, members }) => (
           <Stack key={category.id} gap="xs">
             <GroupBand title={category.name} count={members.filter(staysListed).length} />

@@ -6,7 +6,7 @@ export const enSetup = {
   goals: {
     jobChange: {
       name: 'Job change',
-      caption: 'Apply, resign and join a new workplace',
+      caption: 'Join a new workplace, or start your first',
       workplaceQuestion: 'Where will you work next?',
       workplaceWhy: 'Each kind of workplace asks for different papers.',
       target: 'First day',
@@ -100,7 +100,7 @@ export const enSetup = {
     nextApril: 'Next 1 April',
     reviewTitle: 'Your checklist',
     reviewWhy: (total: number): string =>
-      `${count(total, 'item')}. Untick any that you do not need.`,
+      `${count(total, 'item')}, listed below. Untick any that you do not need.`,
     answerLabels: {
       goal: 'Goal',
       employmentStatus: 'Status',

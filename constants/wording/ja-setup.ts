@@ -5,7 +5,7 @@ export const jaSetup: typeof enSetup = {
   goals: {
     jobChange: {
       name: '転職',
-      caption: '応募から退職、入職まで',
+      caption: '応募から入職まで。新卒の就職もこちら',
       workplaceQuestion: '次の勤務先は？',
       workplaceWhy: '勤務先の種類によって、求められる書類が変わります。',
       target: '入職日',
@@ -93,7 +93,7 @@ export const jaSetup: typeof enSetup = {
     inDays: (days) => `${days}日後`,
     nextApril: '次の4月1日',
     reviewTitle: 'あなたの書類リスト',
-    reviewWhy: (total) => `全${total}件です。不要なものはチェックを外せます。`,
+    reviewWhy: (total) => `全${total}件です。下の一覧で、不要なもののチェックを外せます。`,
     answerLabels: {
       goal: '目的',
       employmentStatus: '働き方',

@@ -64,6 +64,8 @@ export function itemFromForm(
     ...fields,
     licenseNumber: fields.licenseNumber || null,
     offsetDays: offsetAfterEdit(saved, fields.dueDate),
+    ...(saved?.fromEarlierGoal &&
+      saved.dueDate !== fields.dueDate && { fromEarlierGoal: undefined }),
     photoIds: photos.map((photo) => photo.id),
     updatedAt: now,
   };

@@ -57,6 +57,8 @@ export const itemSchema = z.object({
   state: z.enum(ITEM_STATES),
   dueDate: z.nullable(day),
   offsetDays: z.nullable(offsetDays),
+  /** Its offset went with a change of goal, so its fixed date was not set by hand. */
+  fromEarlierGoal: z.optional(z.literal(true)),
   licenseNumber: z.nullable(z.string().check(z.trim(), atMost(MAX_LENGTH.licenseNumber))),
   notes: z.string().check(atMost(MAX_LENGTH.notes)),
   photoIds: z.array(id),

@@ -40,8 +40,9 @@ function newItem(planned: PlannedItem, { now, newId }: Stamp): Item {
 }
 
 /** Afresh and in todo, but with the photos, notes, number and any date set by hand. */
-function regenerated(item: Item, planned: PlannedItem, now: string): Item {
-  const handSet = item.offsetDays === null && { dueDate: item.dueDate, offsetDays: null };
+function regenerated({ fromEarlierGoal, ...item }: Item, planned: PlannedItem, now: string): Item {
+  const handSet = item.offsetDays === null &&
+    !fromEarlierGoal && { dueDate: item.dueDate, offsetDays: null };
   return { ...item, ...planned, ...handSet, state: 'todo', updatedAt: now };
 }
 
@@ -63,7 +64,8 @@ export function applySetup(checklist: Checklist, request: SetupRequest, stamp: S
     }
     if (item.offsetDays === null) return [item];
     // The new target is another goal's date, which must not move this paper.
-    if (goalChanged && !planned) return [{ ...item, offsetDays: null, updatedAt: now }];
+    if (goalChanged && !planned)
+      return [{ ...item, offsetDays: null, fromEarlierGoal: true, updatedAt: now }];
     const offsetDays = planned?.offsetDays ?? item.offsetDays;
     return [followTarget({ ...item, offsetDays }, answers.targetDate, today, now)];
   };

@@ -14,7 +14,10 @@ test('every screen works offline, and nothing is asked of another host', async (
   context.on('request', (request) => origins.add(new URL(request.url()).origin));
   page.on('pageerror', (error) => errors.push(error));
   await launch(page);
-  await page.waitForLoadState('networkidle');
+  await expect(button(page, 'Close setup')).not.toBeEmpty();
+  await page.evaluate(() =>
+    Promise.all([...document.fonts].map((font) => font.load())).then(() => {}),
+  );
   await context.setOffline(true);
   await tour(page, 'en', async () => {});
   expect([...origins]).toEqual([baseURL]);

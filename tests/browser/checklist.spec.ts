@@ -50,7 +50,9 @@ test('composing Japanese filters the list and keeps the field as it is', async (
 
 test('a swipe offers Done and Delete, and does not open the editor', async ({ page }) => {
   await openDocuments(page, [{ title: 'Resume' }, { title: 'Stamp' }]);
+  await swipeLeft(page, 'Stamp');
   await swipeLeft(page, 'Resume');
+  await expect(button(page, 'Done')).toHaveCount(1);
   await button(page, 'Done').click();
   await expect(button(page, 'Resume: Done')).toBeVisible();
   await expect(button(page, 'Done')).toHaveCount(0);

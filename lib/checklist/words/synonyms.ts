@@ -11,7 +11,7 @@ export const SYNONYMS: readonly SynonymGroup[] = [
   { words: ['マイナンバー', '個人番号'], readings: ['こじんばんごう'] },
   { words: ['ハンコ', '判子', '印鑑'], readings: ['いんかん'] },
   { words: ['再交付', '再発行'], readings: ['さいこうふ', 'さいはっこう'] },
-  { words: ['予防接種', 'ワクチン接種'], readings: ['よぼうせっしゅ', 'わくちんせっしゅ'] },
+  { words: ['予防接種', 'ワクチン', 'vaccine', 'vaccination'], readings: ['よぼうせっしゅ'] },
   { words: ['育休', '育児休業'], readings: ['いくきゅう', 'いくじきゅうぎょう'] },
   { words: ['時短', '短時間'], readings: ['じたん', 'たんじかん'] },
   { words: ['保育園', '保育所'], readings: ['ほいくえん', 'ほいくしょ', 'ほいくじょ'] },

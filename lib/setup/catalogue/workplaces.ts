@@ -7,11 +7,11 @@ export const BY_WORKPLACE: readonly TemplateRule[] = [
     key: 'immunity-record',
     title: {
       ja: '抗体検査・ワクチン接種記録（麻疹・風疹・水痘・ムンプス）',
-      en: 'MMR and chickenpox antibody record (抗体検査・接種記録)',
+      en: 'Antibody and vaccine record (抗体検査・麻疹・風疹など)',
     },
     guide: {
       ja: '母子健康手帳や、学校・前の勤務先の記録を探します。検査は1週間ほど、追加の接種にはさらに数週間かかるので、病院の指定を早めに確認しましょう。',
-      en: 'Look in your 母子健康手帳 or ask your school or last employer. A test takes about a week and further doses take weeks more, so ask early what the hospital accepts.',
+      en: 'For measles, rubella, chickenpox and mumps, look in your 母子健康手帳 or ask your school or last employer. A test takes about a week and further doses take weeks more, so ask early what the hospital accepts.',
     },
     categoryId: 'health',
     offsetDays: 45,

@@ -11,7 +11,7 @@ type Element = ReturnType<typeof screen.getByText>;
 type Name = string | RegExp;
 
 /** Runs `event`, then lets the saves and short timers that it started finish. */
-export async function happen(event: () => unknown, milliseconds = 100): Promise<void> {
+export async function happen(event: () => unknown, milliseconds = 400): Promise<void> {
   await act(async () => void event());
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
