@@ -5,7 +5,7 @@ export const jaSetup: typeof enSetup = {
   goals: {
     jobChange: {
       name: '転職',
-      caption: '応募から入職まで。新卒の就職もこちら',
+      caption: '応募から入職まで（新卒も）',
       workplaceQuestion: '次の勤務先は？',
       workplaceWhy: '勤務先の種類によって、求められる書類が変わります。',
       target: '入職日',
